@@ -1,0 +1,26 @@
+import type { z } from 'zod';
+import { authContracts } from './auth';
+import { groupContracts } from './groups';
+import { inviteContracts } from './invites';
+import { messageContracts } from './messages';
+
+const contracts = {
+  ...authContracts,
+  ...groupContracts,
+  ...inviteContracts,
+  ...messageContracts,
+};
+type Contracts = typeof contracts;
+
+export type CallableName = keyof Contracts;
+export type RequestInput<Name extends CallableName> = z.input<Contracts[Name]['request']>;
+export type ParsedRequest<Name extends CallableName> = z.output<Contracts[Name]['request']>;
+export type CallableResponse<Name extends CallableName> = z.output<Contracts[Name]['response']>;
+
+/** The server parses each request with these schemas, and the app parses each response. */
+export const CALLABLE_CONTRACTS: {
+  [Name in CallableName]: {
+    request: z.ZodType<ParsedRequest<Name>>;
+    response: z.ZodType<CallableResponse<Name>>;
+  };
+} = contracts;
