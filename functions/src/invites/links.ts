@@ -1,0 +1,61 @@
+import { randomInt } from 'node:crypto';
+import { INVITE_CODE_LENGTH, isDistinctiveCode } from '@domain/invites';
+import { PAGE_SIZES } from '@domain/limits';
+import { requireRole, runWithRole } from '../shared/access';
+import { createRefusal, defineCallable } from '../shared/callable';
+import { collections } from '../shared/database';
+import { fetchPage } from '../shared/pagination';
+import { buildInviteLink, fetchUseCount, parseInviteLink } from './linkDocuments';
+
+const BASE62_ALPHABET = '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz';
+const DAY_MS = 86_400_000;
+
+/** Skips codes that resemble a word, which could not be found in a pasted message. */
+function generateCode(): string {
+  const code = Array.from({ length: INVITE_CODE_LENGTH }, () =>
+    BASE62_ALPHABET.charAt(randomInt(BASE62_ALPHABET.length)),
+  ).join('');
+  return isDistinctiveCode(code) ? code : generateCode();
+}
+
+export const createInviteLink = defineCallable('createInviteLink', async (request, caller) => {
+  const { groupId, expiresInDays, maxUses } = request;
+  const code = generateCode();
+  await runWithRole(caller, groupId, 'admin', (transaction) => {
+    transaction.create(collections.inviteLinks.doc(code), {
+      ...buildInviteLink(groupId, caller.userId),
+      expiresAt: expiresInDays === null ? null : new Date(Date.now() + expiresInDays * DAY_MS),
+      maxUses,
+    });
+  });
+  return { code };
+});
+
+export const listInviteLinks = defineCallable(
+  'listInviteLinks',
+  async ({ groupId, cursor }, caller) => {
+    await requireRole(caller, groupId, 'admin');
+    const { documents, nextCursor } = await fetchPage(
+      collections.inviteLinks.where('groupId', '==', groupId),
+      { sortField: 'createdAt', direction: 'desc', pageSize: PAGE_SIZES.inviteLinks, cursor },
+    );
+    const items = await Promise.all(
+      documents.map(async (document) =>
+        parseInviteLink(document, await fetchUseCount(document.id)),
+      ),
+    );
+    return { items, nextCursor };
+  },
+);
+
+export const revokeInviteLink = defineCallable(
+  'revokeInviteLink',
+  async ({ groupId, code }, caller) => {
+    await runWithRole(caller, groupId, 'admin', async (transaction) => {
+      const link = await transaction.get(collections.inviteLinks.doc(code));
+      if (link.get('groupId') !== groupId) throw createRefusal('not found');
+      transaction.update(link.ref, { revoked: true });
+    });
+    return {};
+  },
+);
