@@ -1,0 +1,15 @@
+import { onlineManager } from '@tanstack/react-query';
+import { withTimeout } from 'es-toolkit';
+import { OfflineError } from './errors';
+
+export const REQUEST_TIMEOUT_MS = 20_000;
+
+export function requireConnection(): void {
+  if (!onlineManager.isOnline()) throw new OfflineError();
+}
+
+/** Firestore holds a write indefinitely while it is unreachable. This makes it reject instead. */
+export async function runWrite(write: () => Promise<unknown>): Promise<void> {
+  requireConnection();
+  await withTimeout(write, REQUEST_TIMEOUT_MS);
+}

@@ -1,0 +1,56 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { Message } from '@domain/message';
+
+export type TabParams = {
+  Groups: undefined;
+  Relevant: undefined;
+  Profile: undefined;
+};
+
+type InGroup<Params = object> = Params & { groupId: string };
+
+export type GroupStackParams = {
+  GroupChat: InGroup<{ initialTab?: 'relevant' }>;
+  MessageContext: InGroup<{ channelId: string; messageId: string; createdAt: number }>;
+  Thread: InGroup<{ parentId: string; channelId: string }>;
+  TagFeed: InGroup<{ tag: string }>;
+  PinnedMessages: InGroup;
+  TagDirectory: InGroup;
+  GroupWelcome: InGroup<{ memberCount: number }>;
+  GroupSettings: InGroup;
+  EditGroup: InGroup;
+  Channels: InGroup;
+  Members: InGroup;
+  InviteLinks: InGroup;
+  Whitelist: InGroup;
+  WhitelistImport: InGroup;
+};
+
+export type StackParams = GroupStackParams & {
+  Welcome: undefined;
+  RequestCode: { email?: string } | undefined;
+  EnterCode: { email: string };
+  PasswordSignIn: undefined;
+  ProfileSetup: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  EditProfile: undefined;
+  SetPassword: undefined;
+  CreateGroup: { parentGroupId: string } | undefined;
+  EnterInvite: undefined;
+  InvitePreview: { code: string };
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+export function getContextParams(message: Message): StackParams['MessageContext'] {
+  const { groupId, channelId, id: messageId, createdAt } = message;
+  return { groupId, channelId, messageId, createdAt };
+}
+
+export function useStackNavigation() {
+  return useNavigation<NativeStackNavigationProp<StackParams>>();
+}

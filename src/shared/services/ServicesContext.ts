@@ -1,0 +1,11 @@
+import { createRequiredContext } from '../utils/createRequiredContext';
+import type { MessageGateway } from './MessageGateway';
+import type { Settings } from './settings';
+
+/** What an entry point provides to the app. */
+export interface Services {
+  settings: Settings;
+  messageGateway: MessageGateway;
+}
+
+export const [ServicesContext, useServices] = createRequiredContext<Services>('ServicesContext');

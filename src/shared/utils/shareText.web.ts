@@ -1,0 +1,2 @@
+// Desktop browsers have no share sheet.
+export { copyText as shareText } from './clipboard';
