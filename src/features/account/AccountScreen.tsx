@@ -1,0 +1,64 @@
+import { compact } from 'es-toolkit';
+import { StyleSheet } from 'react-native';
+import { useProfile } from '@/features/profile';
+import { useStackNavigation } from '@/shared/navigation/routes';
+import { useUserSession } from '@/shared/session/UserSession';
+import {
+  Avatar,
+  Column,
+  OptionRow,
+  Panel,
+  Pill,
+  Row,
+  ScrollScreen,
+  SectionHeading,
+  ThemedText,
+} from '@/shared/ui';
+import { SignOutRow } from './ui/SignOutRow';
+
+export function AccountScreen() {
+  const navigation = useStackNavigation();
+  const { displayName, city, interests } = useProfile();
+  const { email } = useUserSession();
+  return (
+    <ScrollScreen isRoot title="Profile">
+      <Panel kind="raised">
+        <Row gap={12}>
+          <Avatar isFilled name={displayName} size={56} />
+          <Column fill>
+            <ThemedText variant="title">{displayName}</ThemedText>
+            <ThemedText variant="caption" color="muted">
+              {compact([email, city]).join(' · ')}
+            </ThemedText>
+          </Column>
+        </Row>
+        {interests.length > 0 && (
+          <Row wrap gap={6} style={styles.interests}>
+            {interests.map((tag) => (
+              <Pill key={tag} label={`#${tag}`} hue="orange" />
+            ))}
+          </Row>
+        )}
+      </Panel>
+
+      <SectionHeading>You</SectionHeading>
+      <OptionRow
+        icon="person-outline"
+        title="Edit profile"
+        description="Name, city and interests"
+        onPress={() => navigation.navigate('EditProfile')}
+      />
+      <OptionRow
+        icon="key-outline"
+        title="Password"
+        description="Set or change it"
+        onPress={() => navigation.navigate('SetPassword')}
+      />
+
+      <SectionHeading>Account</SectionHeading>
+      <SignOutRow />
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({ interests: { rowGap: 6, marginTop: 4 } });

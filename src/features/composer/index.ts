@@ -1,0 +1,2 @@
+export { restoreDrafts } from './model/draftStore';
+export { Composer } from './ui/Composer';

@@ -1,0 +1,97 @@
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { hasOlderMessages } from '@/features/messages';
+import type { PageDirection } from '@/shared/services/MessageGateway';
+import { Column, ErrorState, LoadingState } from '@/shared/ui';
+import { useFeed, type FeedOptions } from '../model/useFeed';
+import { JumpToLatestButton } from './JumpToLatestButton';
+import { PageEdge } from './markers';
+import { MessageList, type MessageListHandle } from './MessageList';
+
+export interface FeedListProps extends FeedOptions {
+  emptyState: ReactElement;
+  /** Shown after the last message once the server has confirmed that it is the last. */
+  endMarker?: ReactElement;
+}
+
+export function FeedList({ emptyState, endMarker, ...options }: FeedListProps) {
+  const { timeline, state, rows, initialRowKey, lastQueuedAt, handleVisibleRows } =
+    useFeed(options);
+  const { range, rangeVersion, hasNewer, isSynced, pageStatus, error } = state;
+  const listRef = useRef<MessageListHandle>(null);
+  const [isEndVisible, setIsEndVisible] = useState(true);
+  const hasOlder = range === null || hasOlderMessages(range);
+
+  function jumpToLatest() {
+    timeline.jumpToLatest();
+    listRef.current?.scrollToEnd();
+  }
+
+  const shownQueuedAtRef = useRef(lastQueuedAt);
+  const revealOwnMessage = useEffectEvent(jumpToLatest);
+  useEffect(() => {
+    if (lastQueuedAt <= shownQueuedAtRef.current) return;
+    shownQueuedAtRef.current = lastQueuedAt;
+    revealOwnMessage();
+  }, [lastQueuedAt]);
+
+  if (rows.length === 0) {
+    if (error !== null)
+      return <ErrorState error={error} onRetry={() => timeline.retryRequests()} />;
+    if (hasOlder) return <LoadingState />;
+    if (!hasNewer)
+      return (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
+          {emptyState}
+        </ScrollView>
+      );
+  }
+
+  function loadPage(direction: PageDirection) {
+    void timeline.loadPage(direction);
+  }
+
+  function renderFooter() {
+    if (error !== null)
+      return <PageEdge direction="newer" status="failed" onLoad={() => timeline.retryRequests()} />;
+    if (hasNewer)
+      return (
+        <PageEdge direction="newer" status={pageStatus.newer} onLoad={() => loadPage('newer')} />
+      );
+    return (isSynced && endMarker) || null;
+  }
+
+  return (
+    <Column fill>
+      <MessageList
+        key={`${rangeVersion}:${state.target?.id}`}
+        ref={listRef}
+        rows={rows}
+        initialRowKey={initialRowKey}
+        header={
+          hasOlder ? (
+            <PageEdge
+              direction="older"
+              status={isSynced ? pageStatus.older : 'loading'}
+              onLoad={() => loadPage('older')}
+            />
+          ) : null
+        }
+        footer={renderFooter()}
+        onEdgeReached={loadPage}
+        onVisibleRowsChange={(visibleRows) => {
+          handleVisibleRows(visibleRows);
+          setIsEndVisible(visibleRows.some(({ key }) => key === rows.at(-1)?.key));
+        }}
+      />
+      <JumpToLatestButton
+        groupId={options.feed.groupId}
+        scope={options.readScope}
+        isAwayFromEnd={hasNewer || !isEndVisible}
+        onPress={jumpToLatest}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ empty: { flexGrow: 1 } });

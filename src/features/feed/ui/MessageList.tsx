@@ -1,0 +1,102 @@
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import {
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import { StyleSheet } from 'react-native';
+import { shallow } from 'zustand/shallow';
+import { useIsScreenVisible } from '@/shared/hooks/deviceState';
+import type { PageDirection } from '@/shared/services/MessageGateway';
+import { LIST_KEYBOARD_PROPS } from '@/shared/ui';
+import type { FeedRow } from '../model/feedRows';
+import { DayMarker, UnreadDivider } from './markers';
+import { MessageRow } from './MessageRow';
+
+/** Following a larger batch would scroll messages past unseen. */
+const MAX_FOLLOWED_ROWS = 5;
+const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 25 };
+const INITIAL_ROW_OFFSET = 96;
+
+export interface MessageListHandle {
+  scrollToEnd: () => void;
+}
+
+interface Props {
+  ref: Ref<MessageListHandle>;
+  rows: FeedRow[];
+  /** Read on mount. Null opens at the end. */
+  initialRowKey: string | null;
+  header: ReactElement | null;
+  footer: ReactElement | null;
+  onEdgeReached: (direction: PageDirection) => void;
+  onVisibleRowsChange: (rows: FeedRow[]) => void;
+}
+
+function renderRow({ item: row }: { item: FeedRow }) {
+  if (row.kind === 'message') return <MessageRow row={row} />;
+  return row.kind === 'day' ? <DayMarker timestamp={row.timestamp} /> : <UnreadDivider />;
+}
+
+export function MessageList({
+  ref,
+  rows,
+  initialRowKey,
+  header,
+  footer,
+  onEdgeReached,
+  onVisibleRowsChange,
+}: Props) {
+  const listRef = useRef<LegendListRef>(null);
+  const isScreenVisible = useIsScreenVisible();
+  const [initialIndex] = useState(() => rows.findIndex(({ key }) => key === initialRowKey));
+  useImperativeHandle(ref, () => ({
+    scrollToEnd: () => void listRef.current?.scrollToEnd({ animated: false }),
+  }));
+
+  const lastKeyRef = useRef(rows.at(-1)?.key);
+  useLayoutEffect(() => {
+    const previousEndIndex = rows.findLastIndex(({ key }) => key === lastKeyRef.current);
+    const appendedCount = previousEndIndex === -1 ? 0 : rows.length - 1 - previousEndIndex;
+    lastKeyRef.current = rows.at(-1)?.key;
+    if (appendedCount > (isScreenVisible ? MAX_FOLLOWED_ROWS : 0)) listRef.current?.cancelScroll();
+  }, [rows, isScreenVisible]);
+
+  return (
+    <LegendList
+      ref={listRef}
+      data={rows}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.kind}
+      itemsAreEqual={shallow}
+      renderItem={renderRow}
+      recycleItems
+      estimatedItemSize={72}
+      alignItemsAtEnd
+      initialScrollAtEnd={initialIndex === -1}
+      initialScrollIndex={
+        initialIndex === -1 ? undefined : { index: initialIndex, viewOffset: INITIAL_ROW_OFFSET }
+      }
+      maintainScrollAtEnd
+      maintainVisibleContentPosition
+      {...LIST_KEYBOARD_PROPS}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      onStartReachedThreshold={1}
+      onStartReached={() => onEdgeReached('older')}
+      onEndReachedThreshold={1}
+      onEndReached={() => onEdgeReached('newer')}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={({ viewableItems }) =>
+        onVisibleRowsChange(viewableItems.map(({ item }) => item))
+      }
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ list: { flex: 1 }, content: { paddingBottom: 10 } });

@@ -1,0 +1,3 @@
+export { ChannelsScreen } from './ChannelsScreen';
+export { GroupSettingsScreen } from './GroupSettingsScreen';
+export { MembersScreen } from './MembersScreen';

@@ -1,0 +1,88 @@
+import { buildInviteUrl, getInviteStatus, type InviteLink } from '@domain/invites';
+import { convertToTimestamp } from '@domain/primitives';
+import { formatCount } from '@domain/text';
+import { callFunction, refreshCallable } from '@/shared/api/callables';
+import { useAction } from '@/shared/hooks/useAction';
+import { useServices } from '@/shared/services/ServicesContext';
+import {
+  ActionButton,
+  Column,
+  Panel,
+  Pill,
+  requestConfirmation,
+  Row,
+  ThemedText,
+} from '@/shared/ui';
+import { copyText } from '@/shared/utils/clipboard';
+import { formatShortDate } from '@/shared/utils/dates';
+import { shareText } from '@/shared/utils/shareText';
+
+const STATUS_PILLS = {
+  active: { label: 'Active', hue: 'green' },
+  revoked: { label: 'Revoked', hue: 'red' },
+  expired: { label: 'Expired' },
+  exhausted: { label: 'Used up' },
+} as const;
+
+function describeLimits({ uses, maxUses, expiresAt }: InviteLink): string {
+  const usage =
+    maxUses === null ? formatCount(uses, 'use') : `${uses} of ${formatCount(maxUses, 'use')}`;
+  return `${usage} · ${expiresAt === null ? 'No expiry' : `Until ${formatShortDate(expiresAt)}`}`;
+}
+
+export function InviteLinkPanel({ link, groupName }: { link: InviteLink; groupName: string }) {
+  const url = buildInviteUrl(useServices().settings.SITE_URL, link.code);
+  const status = getInviteStatus(link, convertToTimestamp(new Date()));
+  const revoke = useAction(async () => {
+    await callFunction('revokeInviteLink', { groupId: link.groupId, code: link.code });
+    await refreshCallable('listInviteLinks');
+  });
+
+  function confirmRevocation() {
+    requestConfirmation({
+      title: 'Revoke this link?',
+      text: 'Nobody else can join with it. People who already joined stay.',
+      confirmLabel: 'Revoke link',
+      isDestructive: true,
+      onConfirm: revoke.run,
+    });
+  }
+
+  return (
+    <Panel testID="invite-link">
+      <Row>
+        <Column fill>
+          <ThemedText variant="strong">{describeLimits(link)}</ThemedText>
+        </Column>
+        <Pill {...STATUS_PILLS[status]} />
+      </Row>
+      <ThemedText selectable color="muted">
+        {url}
+      </ThemedText>
+      {status === 'active' && (
+        <Row wrap>
+          <ActionButton
+            size="small"
+            icon="share-outline"
+            label="Share"
+            onPress={() => void shareText(`Join ${groupName} on Tagora: ${url}`)}
+          />
+          <ActionButton
+            size="small"
+            kind="outlined"
+            label="Copy"
+            onPress={() => void copyText(url)}
+          />
+          <Column fill />
+          <ActionButton
+            size="small"
+            kind="plain"
+            label="Revoke"
+            isBusy={revoke.isPending}
+            onPress={confirmRevocation}
+          />
+        </Row>
+      )}
+    </Panel>
+  );
+}

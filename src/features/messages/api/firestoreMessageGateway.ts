@@ -1,0 +1,100 @@
+import {
+  collection,
+  doc,
+  documentId,
+  limit,
+  orderBy,
+  runTransaction,
+  serverTimestamp,
+  startAfter,
+  startAt,
+  where,
+  type Firestore,
+} from 'firebase/firestore';
+import { buildMessageFields, messageSchema, type Position } from '@domain/message';
+import { isPermissionDenied } from '@/shared/api/errors';
+import { buildFeedQuery } from '@/shared/api/feedQuery';
+import {
+  fetchDocuments,
+  subscribeToDocument,
+  subscribeToQuery,
+  toFirestoreTimestamp,
+} from '@/shared/api/firestore';
+import type { MessageGateway, PageDirection } from '@/shared/services/MessageGateway';
+
+function buildOrder(direction: PageDirection) {
+  const order = direction === 'older' ? 'desc' : 'asc';
+  return [orderBy('createdAt', order), orderBy(documentId(), order)];
+}
+
+function buildCursor(direction: PageDirection, { createdAt, id }: Position) {
+  const timestamp = toFirestoreTimestamp(createdAt);
+  if (id !== '') return startAfter(timestamp, id);
+  // A position without an id precedes every message that has its timestamp.
+  return direction === 'older' ? startAfter(timestamp) : startAt(timestamp);
+}
+
+export function createFirestoreMessageGateway(firestore: Firestore): MessageGateway {
+  const messages = collection(firestore, 'messages');
+  return {
+    createMessageId: () => doc(messages).id,
+
+    // A transaction, because `setDoc` never rejects offline and a replayed one is refused.
+    async sendMessage(messageId, input, author) {
+      const messageRef = doc(messages, messageId);
+      const fields = {
+        ...buildMessageFields(input, author),
+        clientId: messageId,
+        createdAt: serverTimestamp(),
+      };
+      const createIfMissing = () =>
+        runTransaction(
+          firestore,
+          async (transaction) => {
+            const snapshot = await transaction.get(messageRef);
+            if (!snapshot.exists()) transaction.set(messageRef, fields);
+          },
+          { maxAttempts: 1 },
+        );
+      try {
+        await createIfMissing();
+      } catch (error) {
+        if (!isPermissionDenied(error)) throw error;
+        // An earlier, timed-out attempt that commits between the get and the set also looks like
+        // a refusal. Repeating tells the two apart.
+        await createIfMissing();
+      }
+    },
+
+    async fetchPage(feed, direction, from, count) {
+      const constraints = [...buildOrder(direction), buildCursor(direction, from), limit(count)];
+      const page = await fetchDocuments(
+        buildFeedQuery(firestore, feed, ...constraints),
+        messageSchema,
+      );
+      return direction === 'older' ? page.reverse() : page;
+    },
+
+    subscribeToHead(feed, count, observer) {
+      const headQuery = buildFeedQuery(firestore, feed, ...buildOrder('older'), limit(count));
+      return subscribeToQuery(headQuery, messageSchema, {
+        next: (newestFirst) => observer.next(newestFirst.reverse()),
+        error: observer.error,
+      });
+    },
+
+    subscribeToChanges(groupId, since, count, observer) {
+      const changesQuery = buildFeedQuery(
+        firestore,
+        { groupId, kind: 'all' },
+        where('changedAt', '>=', toFirestoreTimestamp(since)),
+        orderBy('changedAt', 'desc'),
+        limit(count),
+      );
+      return subscribeToQuery(changesQuery, messageSchema, observer);
+    },
+
+    subscribeToMessage: (messageId, observer) =>
+      subscribeToDocument(doc(messages, messageId), messageSchema, observer),
+  };
+}

@@ -1,0 +1,15 @@
+export { createFirestoreMessageGateway } from './api/firestoreMessageGateway';
+export {
+  MessagingContext,
+  useLiveMessage,
+  useMessaging,
+  useOutgoingMessages,
+  useTimeline,
+  type OutgoingMessage,
+} from './model/hooks';
+export { useMergedTimeline } from './model/useMergedTimeline';
+export { hasOlderMessages, reachesBackTo } from './model/messageRange';
+export type { MessagingClient } from './model/MessagingClient';
+export type { SendJob } from './model/SendQueue';
+export { startMessaging } from './model/startMessaging';
+export type { Anchor, PageStatus, TimelineState } from './model/timelineState';

@@ -1,0 +1,12 @@
+export { replaceInterests } from './api/profileDocument';
+export { EditProfileScreen } from './EditProfileScreen';
+export {
+  getProfile,
+  observeInterests,
+  ProfileContext,
+  startProfileSync,
+  toggleInterest,
+  useOptionalProfile,
+  useProfile,
+} from './model/profileStore';
+export { ProfileSetupScreen } from './ProfileSetupScreen';

@@ -1,0 +1,2 @@
+export { RelevantScreen } from './RelevantScreen';
+export { GroupRelevantTab } from './ui/GroupRelevantTab';

@@ -1,0 +1,1 @@
+export { startConfigSync, useFlags } from './model/configStores';

@@ -1,0 +1,12 @@
+import { create } from 'zustand';
+import { flagsSchema } from '@domain/flags';
+import type { UserSession } from '@/shared/session/UserSession';
+import { persistStore } from '@/shared/storage/persistStore';
+import { subscribeToConfig } from '../api/configDocuments';
+
+export const useFlags = create(() => flagsSchema.parse({}));
+
+export async function startConfigSync(session: UserSession): Promise<void> {
+  await persistStore(session, 'flags', useFlags, flagsSchema);
+  session.addCleanup(subscribeToConfig('flags', flagsSchema, useFlags.setState));
+}

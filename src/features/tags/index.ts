@@ -1,0 +1,10 @@
+export { restoreTagDirectories } from './model/tagStore';
+export { useTagCompletion, useTagDirectory } from './model/useTagDirectory';
+export { TagDirectoryScreen } from './TagDirectoryScreen';
+export { InterestFilter, useInterestFilter } from './ui/InterestFilter';
+export { InterestHints } from './ui/InterestHints';
+export { InterestsSheet } from './ui/InterestsSheet';
+export { PopularTags } from './ui/PopularTags';
+export { TagBrowser } from './ui/TagBrowser';
+export { TagListSheet } from './ui/TagListSheet';
+export { TagSheet } from './ui/TagSheet';

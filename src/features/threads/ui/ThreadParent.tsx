@@ -1,0 +1,40 @@
+import { StyleSheet } from 'react-native';
+import { DELETED_MESSAGE_TEXT, type Message } from '@domain/message';
+import { MessageText } from '@/features/feed';
+import { getContextParams, useStackNavigation } from '@/shared/navigation/routes';
+import { GUTTER } from '@/shared/theme';
+import { Avatar, Column, Icon, Panel, Row, ThemedText } from '@/shared/ui';
+import { formatRecency } from '@/shared/utils/dates';
+
+export function ThreadParent({ message }: { message: Message }) {
+  const navigation = useStackNavigation();
+  return (
+    <Panel
+      testID="thread-parent"
+      style={styles.panel}
+      onPress={() => navigation.push('MessageContext', getContextParams(message))}
+    >
+      <Row gap={10}>
+        <Avatar name={message.authorName} size={32} />
+        <Column fill>
+          <ThemedText variant="strong" numberOfLines={1}>
+            {message.authorName}
+          </ThemedText>
+          <ThemedText variant="meta" color="muted">
+            {formatRecency(message.createdAt)}
+          </ThemedText>
+        </Column>
+        <Icon name="chevron-forward" color="hint" />
+      </Row>
+      {message.deletedAt === null ? (
+        <MessageText message={message} numberOfLines={4} />
+      ) : (
+        <ThemedText color="muted">{DELETED_MESSAGE_TEXT}</ThemedText>
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { marginHorizontal: GUTTER, marginVertical: 4, padding: 12 },
+});

@@ -1,0 +1,2 @@
+export { WhitelistImportScreen } from './WhitelistImportScreen';
+export { WhitelistScreen } from './WhitelistScreen';
