@@ -1,0 +1,25 @@
+import { getFirebase } from '@/shared/firebase/firebaseClients';
+import type { Services } from '@/shared/services/ServicesContext';
+import { parseSettings } from '@/shared/services/settings';
+import { createServices } from '@/shell/createServices';
+import { connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFunctionsEmulator } from 'firebase/functions';
+import { PROJECT_ID, type Ports } from '../environments';
+
+/** The real services, connected to the emulators on `host`. */
+export function createDevServices(host: string, ports: Ports): Services {
+  const services = createServices(
+    parseSettings({
+      FIREBASE_API_KEY: 'local',
+      FIREBASE_APP_ID: 'local',
+      FIREBASE_PROJECT_ID: PROJECT_ID,
+      SITE_URL: `http://localhost:${ports.web}`,
+    }),
+  );
+  const { auth, firestore, functions } = getFirebase();
+  connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+  connectFirestoreEmulator(firestore, host, ports.firestore);
+  connectFunctionsEmulator(functions, host, ports.functions);
+  return services;
+}

@@ -1,0 +1,33 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { Environment } from '../environments';
+import { startMailCatcher } from './mailCatcher';
+
+/**
+ * Starts the stand-ins for outside services. Everything that they receive can be read back from
+ * the inbox port: `GET /?recipient=ADDRESS` returns a JSON array, oldest first.
+ */
+export async function startLocalServers(
+  { host, ports }: Environment,
+  log: (line: string) => void,
+): Promise<void> {
+  const itemsByRecipient = new Map<string, object[]>();
+  function recordItem(item: { recipient: string }) {
+    itemsByRecipient.set(item.recipient, [...(itemsByRecipient.get(item.recipient) ?? []), item]);
+  }
+
+  await startMailCatcher(ports.smtp, (mail) => {
+    recordItem(mail);
+    log(`Mail to ${mail.recipient}: ${mail.subject}`);
+  });
+
+  const inboxServer = createServer((request, response) => {
+    const recipient = new URL(request.url ?? '', 'http://localhost').searchParams.get('recipient');
+    response.writeHead(200, {
+      'Content-Type': 'application/json',
+      'Access-Control-Allow-Origin': '*',
+    });
+    response.end(JSON.stringify(itemsByRecipient.get(recipient ?? '') ?? []));
+  });
+  await once(inboxServer.listen(ports.inbox, host), 'listening');
+}
