@@ -4,7 +4,7 @@ const LINE_BREAKS = /[\r\n\u2028\u2029]+/;
 const CELL_SEPARATORS = /[,;\t|、،؛]/;
 const TOKEN_SEPARATORS = /[\s,;|/:<>()[\]"“”«»、。،؛•]+/;
 const INVISIBLE_CHARACTERS = /\p{Default_Ignorable_Code_Point}/gu;
-const OUTER_PUNCTUATION = /^['‘`*.=]+|['`*.!?]+$/g;
+const OUTER_PUNCTUATION = /^['‘`*.=-]+|['`*.!?]+$/g;
 const LETTER_OR_DIGIT = /[\p{L}\p{Nd}]/u;
 // Matches a cell such as "asha.example.com", which is probably an address with a missing "@".
 const DOMAIN_LIKE_CELL = /^\S+\.(?:com|org|net|edu|gov|io|(?:ac|co|edu|org)\.[a-z]{2})$/i;
@@ -36,6 +36,17 @@ function mergeLists(lists: EmailList[]): EmailList {
   };
 }
 
+function parseLine(line: string): EmailList {
+  const { emails, rejected } = mergeLists(
+    line.split(CELL_SEPARATORS).map((cell) => parseCell(cell.trim())),
+  );
+  // A line with one address is a spreadsheet row, whose other columns may hold a website.
+  return {
+    emails,
+    rejected: emails.length === 1 ? rejected.filter((cell) => cell.includes('@')) : rejected,
+  };
+}
+
 function hasEntries({ emails, rejected }: EmailList): boolean {
   return emails.length > 0 || rejected.length > 0;
 }
@@ -50,7 +61,7 @@ export function parseEmailList(text: string): EmailList {
     .filter((line) => LETTER_OR_DIGIT.test(line))
     .map((line) => ({
       line: line.trim(),
-      list: mergeLists(line.split(CELL_SEPARATORS).map((cell) => parseCell(cell.trim()))),
+      list: parseLine(line),
     }));
   // Rows above the first address are titles or headers. Below it, each row should hold one.
   const firstDataIndex = Math.max(

@@ -21,5 +21,13 @@ export function createDevServices(host: string, ports: Ports): Services {
   connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(firestore, host, ports.firestore);
   connectFunctionsEmulator(functions, host, ports.functions);
-  return services;
+  // A computer without a network reports being offline, although its emulators are reachable.
+  async function checkConnection() {
+    if (await services.network.checkConnection()) return true;
+    return fetch(`http://${host}:${ports.inbox}`).then(
+      ({ ok }) => ok,
+      () => false,
+    );
+  }
+  return { ...services, network: { ...services.network, checkConnection } };
 }

@@ -25,7 +25,7 @@ function AppColumn({ children }: PropsWithChildren) {
 }
 
 export function App({ services }: { services: Services }) {
-  useEffect(() => startDeviceMonitor(), []);
+  useEffect(() => startDeviceMonitor(services.network), [services]);
   useEffect(() => startAccountSync(), []);
   useEffect(() => startInviteLinkListener(), []);
   return (

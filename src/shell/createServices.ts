@@ -1,10 +1,15 @@
 import { createFirestoreMessageGateway } from '@/features/messages';
 import { initializeFirebase } from '@/shared/firebase/firebaseClients';
+import { deviceNetworkMonitor } from '@/shared/services/NetworkMonitor';
 import type { Services } from '@/shared/services/ServicesContext';
 import type { Settings } from '@/shared/services/settings';
 
 /** The real services. Nothing connects to a server until the app mounts. */
 export function createServices(settings: Settings): Services {
   const { firestore } = initializeFirebase(settings);
-  return { settings, messageGateway: createFirestoreMessageGateway(firestore) };
+  return {
+    settings,
+    network: deviceNetworkMonitor,
+    messageGateway: createFirestoreMessageGateway(firestore),
+  };
 }

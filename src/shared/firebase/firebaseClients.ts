@@ -3,6 +3,7 @@ import { initializeAuth, type Auth } from 'firebase/auth';
 import { disableNetwork, enableNetwork, getFirestore, type Firestore } from 'firebase/firestore';
 import { getFunctions, type Functions } from 'firebase/functions';
 import type { Settings } from '../services/settings';
+import { reportError } from '../utils/reportError';
 import { authPersistence } from './authPersistence';
 
 interface FirebaseClients {
@@ -29,12 +30,12 @@ export function initializeFirebase(settings: Settings): FirebaseClients {
 }
 
 /**
- * On React Native the SDK cannot observe connectivity: after an outage or a suspension it waits out
- * a backoff of up to a minute. Both calls are queued at once, so no request can fall between them.
+ * On React Native the SDK cannot observe connectivity. Unless it is told, it waits out a backoff of
+ * up to a minute after an outage or a suspension. Calls take effect in order with other requests.
  */
-export async function restartFirestoreConnection(): Promise<void> {
-  const { firestore } = getFirebase();
-  await Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);
+export function setFirestoreNetworkEnabled(isEnabled: boolean): void {
+  const applySetting = isEnabled ? enableNetwork : disableNetwork;
+  applySetting(getFirebase().firestore).catch(reportError);
 }
 
 export function getFirebase(): FirebaseClients {

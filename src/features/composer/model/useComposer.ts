@@ -5,6 +5,7 @@ import { useMessaging } from '@/features/messages';
 import { showToast } from '@/shared/ui';
 import { reportError } from '@/shared/utils/reportError';
 import { EMPTY_DRAFT, getDraft, getDraftKey, saveDraft, useDraft } from './draftStore';
+import { findEditEnd } from './findEditEnd';
 
 /** Replaces the draft's text from `start` to `end` with `word`. */
 export interface Insertion {
@@ -65,6 +66,8 @@ export function useComposer({ groupId, channelId, parentId, onQueued }: Composer
     sendDraft,
     changeText(text: string) {
       saveDraft(draftKey, { ...draft, text });
+      // The selection event comes separately, and after a paste it may not come at all.
+      setCursorIndex(findEditEnd(draft.text, text));
       setForcedSelection(undefined);
     },
     moveCursor(index: number) {

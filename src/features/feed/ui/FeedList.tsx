@@ -5,7 +5,7 @@ import type { PageDirection } from '@/shared/services/MessageGateway';
 import { Column, ErrorState, LoadingState } from '@/shared/ui';
 import { useFeed, type FeedOptions } from '../model/useFeed';
 import { JumpToLatestButton } from './JumpToLatestButton';
-import { PageEdge } from './markers';
+import { FeedStart, PageEdge } from './markers';
 import { MessageList, type MessageListHandle } from './MessageList';
 
 export interface FeedListProps extends FeedOptions {
@@ -67,6 +67,7 @@ export function FeedList({ emptyState, endMarker, ...options }: FeedListProps) {
         key={`${rangeVersion}:${state.target?.id}`}
         ref={listRef}
         rows={rows}
+        hasNewer={hasNewer}
         initialRowKey={initialRowKey}
         header={
           hasOlder ? (
@@ -75,13 +76,15 @@ export function FeedList({ emptyState, endMarker, ...options }: FeedListProps) {
               status={isSynced ? pageStatus.older : 'loading'}
               onLoad={() => loadPage('older')}
             />
-          ) : null
+          ) : (
+            <FeedStart />
+          )
         }
         footer={renderFooter()}
         onEdgeReached={loadPage}
-        onVisibleRowsChange={(visibleRows) => {
+        onVisibleRowsChange={(visibleRows, isLastRowVisible) => {
           handleVisibleRows(visibleRows);
-          setIsEndVisible(visibleRows.some(({ key }) => key === rows.at(-1)?.key));
+          setIsEndVisible(isLastRowVisible);
         }}
       />
       <JumpToLatestButton

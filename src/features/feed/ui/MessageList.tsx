@@ -1,24 +1,15 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
-import {
-  useImperativeHandle,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type ReactElement,
-  type Ref,
-} from 'react';
+import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import { shallow } from 'zustand/shallow';
-import { useIsScreenVisible } from '@/shared/hooks/deviceState';
 import type { PageDirection } from '@/shared/services/MessageGateway';
 import { LIST_KEYBOARD_PROPS } from '@/shared/ui';
 import type { FeedRow } from '../model/feedRows';
+import { useEndFollowing } from '../model/useEndFollowing';
 import { DayMarker, UnreadDivider } from './markers';
 import { MessageRow } from './MessageRow';
 
-/** Following a larger batch would scroll messages past unseen. */
-const MAX_FOLLOWED_ROWS = 5;
-const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 25 };
+const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 25, minimumViewTime: 100 };
 const INITIAL_ROW_OFFSET = 96;
 
 export interface MessageListHandle {
@@ -28,12 +19,13 @@ export interface MessageListHandle {
 interface Props {
   ref: Ref<MessageListHandle>;
   rows: FeedRow[];
+  hasNewer: boolean;
   /** Read on mount. Null opens at the end. */
   initialRowKey: string | null;
   header: ReactElement | null;
   footer: ReactElement | null;
   onEdgeReached: (direction: PageDirection) => void;
-  onVisibleRowsChange: (rows: FeedRow[]) => void;
+  onVisibleRowsChange: (rows: FeedRow[], isEndVisible: boolean) => void;
 }
 
 function renderRow({ item: row }: { item: FeedRow }) {
@@ -44,6 +36,7 @@ function renderRow({ item: row }: { item: FeedRow }) {
 export function MessageList({
   ref,
   rows,
+  hasNewer,
   initialRowKey,
   header,
   footer,
@@ -51,19 +44,17 @@ export function MessageList({
   onVisibleRowsChange,
 }: Props) {
   const listRef = useRef<LegendListRef>(null);
-  const isScreenVisible = useIsScreenVisible();
+  const { isFollowing, resumeFollowing } = useEndFollowing(rows, hasNewer);
   const [initialIndex] = useState(() => rows.findIndex(({ key }) => key === initialRowKey));
   useImperativeHandle(ref, () => ({
     scrollToEnd: () => void listRef.current?.scrollToEnd({ animated: false }),
   }));
 
-  const lastKeyRef = useRef(rows.at(-1)?.key);
-  useLayoutEffect(() => {
-    const previousEndIndex = rows.findLastIndex(({ key }) => key === lastKeyRef.current);
-    const appendedCount = previousEndIndex === -1 ? 0 : rows.length - 1 - previousEndIndex;
-    lastKeyRef.current = rows.at(-1)?.key;
-    if (appendedCount > (isScreenVisible ? MAX_FOLLOWED_ROWS : 0)) listRef.current?.cancelScroll();
-  }, [rows, isScreenVisible]);
+  function handleVisibleRows(visibleRows: FeedRow[]) {
+    const isEndVisible = visibleRows.some(({ key }) => key === rows.at(-1)?.key);
+    if (isEndVisible) resumeFollowing();
+    onVisibleRowsChange(visibleRows, isEndVisible);
+  }
 
   return (
     <LegendList
@@ -80,7 +71,7 @@ export function MessageList({
       initialScrollIndex={
         initialIndex === -1 ? undefined : { index: initialIndex, viewOffset: INITIAL_ROW_OFFSET }
       }
-      maintainScrollAtEnd
+      maintainScrollAtEnd={isFollowing}
       maintainVisibleContentPosition
       {...LIST_KEYBOARD_PROPS}
       ListHeaderComponent={header}
@@ -91,7 +82,7 @@ export function MessageList({
       onEndReached={() => onEdgeReached('newer')}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={({ viewableItems }) =>
-        onVisibleRowsChange(viewableItems.map(({ item }) => item))
+        handleVisibleRows(viewableItems.map(({ item }) => item))
       }
       style={styles.list}
       contentContainerStyle={styles.content}

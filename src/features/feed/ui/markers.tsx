@@ -30,6 +30,11 @@ export function UnreadDivider() {
   );
 }
 
+/** Takes the place of the last PageEdge, whose removal would shift the list. */
+export function FeedStart() {
+  return <View style={useStyles().edge} />;
+}
+
 interface PageEdgeProps {
   direction: PageDirection;
   status: PageStatus;

@@ -12,7 +12,7 @@ import {
   type Firestore,
 } from 'firebase/firestore';
 import { buildMessageFields, messageSchema, type Position } from '@domain/message';
-import { isPermissionDenied } from '@/shared/api/errors';
+import { getErrorCode, isPermissionDenied } from '@/shared/api/errors';
 import { buildFeedQuery } from '@/shared/api/feedQuery';
 import {
   fetchDocuments,
@@ -59,9 +59,9 @@ export function createFirestoreMessageGateway(firestore: Firestore): MessageGate
       try {
         await createIfMissing();
       } catch (error) {
-        if (!isPermissionDenied(error)) throw error;
-        // An earlier, timed-out attempt that commits between the get and the set also looks like
-        // a refusal. Repeating tells the two apart.
+        if (!isPermissionDenied(error) && getErrorCode(error) !== 'already-exists') throw error;
+        // An earlier, timed-out attempt that commits between the get and the set causes either
+        // code. Repeating distinguishes that from a real refusal.
         await createIfMissing();
       }
     },

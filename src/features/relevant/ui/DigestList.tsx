@@ -15,7 +15,7 @@ import { InterestHighlights } from './InterestHighlights';
 const FILTER_ROW = 'filter';
 const STICKY_INDICES = [0];
 const LOAD_MORE_COUNT = 20;
-const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 70 };
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 70, minimumViewTime: 100 };
 
 export function DigestList({
   groups,

@@ -1,0 +1,96 @@
+import { range, sumBy } from 'es-toolkit';
+import { MergedTimeline } from '@/features/messages/model/MergedTimeline';
+import { createHeadRange } from '@/features/messages/model/messageRange';
+import { PageStorage, TOTAL_BYTE_BUDGET } from '@/features/messages/model/PageStorage';
+import { ScopedStorage } from '@/shared/storage/ScopedStorage';
+import { buildMessage } from '../support/buildMessage';
+import { SimulatedPhone } from './support/SimulatedPhone';
+
+let phone;
+const getShownTexts = () => phone.getTimelineState().range.messages.map(({ text }) => text);
+const getStoredText = () => [...phone.store.entries.values()].join();
+
+function addMessages(texts, getGroupId = () => 'group') {
+  texts.forEach((text, index) =>
+    phone.server.addMessage(
+      buildMessage({
+        id: `id${index}`,
+        createdAt: ++phone.server.clock,
+        text,
+        groupId: getGroupId(index),
+      }),
+    ),
+  );
+}
+
+async function visitFeed(feed) {
+  await phone.openFeed(feed);
+  await jest.runAllTimersAsync();
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  phone = new SimulatedPhone();
+  await phone.launchApp();
+});
+
+test('offline, an unvisited feed shows its part of the cached All page', async () => {
+  addMessages(['one #design', 'two']);
+  await visitFeed({ kind: 'all' });
+  phone.setOnline(false);
+  await phone.launchApp();
+  await visitFeed({ kind: 'tags', tags: ['design'] });
+  expect(getShownTexts()).toEqual(['one #design']);
+});
+
+test('deleted text leaves the stored pages of feeds that are not open', async () => {
+  addMessages(['secret #design']);
+  await visitFeed({ kind: 'tags', tags: ['design'] });
+  expect(getStoredText()).toContain('secret');
+  await phone.launchApp();
+  phone.server.changeMessage(0, { text: '', tags: [], deletedAt: 9 });
+  await visitFeed({ kind: 'pinned' });
+  expect(getStoredText()).not.toContain('secret');
+});
+
+test('purging a group removes its stored messages', async () => {
+  addMessages(['secret']);
+  await visitFeed({ kind: 'all' });
+  await phone.client.purgeGroup('group');
+  await jest.runAllTimersAsync();
+  expect(getStoredText()).not.toContain('secret');
+});
+
+test('stored pages stay within the byte budget by evicting the least recent groups', async () => {
+  const pageStorage = new PageStorage(new ScopedStorage(phone.store, 'user:me'));
+  const messages = range(50).map((index) =>
+    buildMessage({ id: `id${index}`, text: 'ड'.repeat(4000) }),
+  );
+  const pages = [{ feed: { groupId: 'group', kind: 'all' }, range: createHeadRange(messages, 50) }];
+  await Promise.all(
+    range(10).map((index) => pageStorage.savePages(`group${index}`, { lastChangeAt: 0, pages })),
+  );
+  expect(
+    sumBy([...phone.store.entries.values()], (value) => Buffer.byteLength(value)),
+  ).toBeLessThan(TOTAL_BYTE_BUDGET);
+  expect(await pageStorage.loadPages('group9')).toEqual({ lastChangeAt: 0, pages });
+});
+
+test('a merge of unevenly busy groups is always a gapless prefix of their messages', async () => {
+  const texts = range(60).map(String);
+  addMessages(texts, (index) => (index % 7 === 0 ? 'quiet' : 'busy'));
+  const merge = new MergedTimeline(
+    ['quiet', 'busy'].map((groupId) =>
+      phone.client.createTimeline({ groupId, kind: 'all' }, () => null),
+    ),
+  );
+  const newestFirst = [...texts].reverse();
+  merge.startListening();
+  do {
+    void merge.loadOlder(6);
+    await jest.runAllTimersAsync();
+    const shownTexts = merge.store.getState().messages.map(({ text }) => text);
+    expect(shownTexts).toEqual(newestFirst.slice(0, shownTexts.length));
+  } while (merge.store.getState().hasOlder);
+  expect(merge.store.getState().messages).toHaveLength(60);
+});
