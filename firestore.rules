@@ -22,6 +22,11 @@ service cloud.firestore {
       return prefix + '_' + request.auth.uid;
     }
 
+    // For a document that its owner may read before it exists.
+    function isOwnId(id) {
+      return isProven() && id.matches('.+_' + request.auth.uid);
+    }
+
     function isMember(groupId) {
       return isProven()
         && isId(groupId)
@@ -114,8 +119,7 @@ service cloud.firestore {
           && isMember(data.groupId);
       }
 
-      // Ownership is read from the id, because the document does not exist until the first read.
-      allow get: if isUser(readStateId.split('_')[1]);
+      allow get: if isOwnId(readStateId);
       allow list: if isUser(resource.data.userId);
       allow create, update: if isValidReadState(request.resource.data);
     }
@@ -187,6 +191,58 @@ service cloud.firestore {
 
       allow read, delete: if isUser(resource.data.userId);
       allow create: if isValidFollow(request.resource.data);
+    }
+
+    match /gigs/{gigId} {
+      function isValidGig(data) {
+        return hasExactly(data, [
+            'groupId', 'posterId', 'posterName', 'title', 'description', 'kind', 'city',
+            'budgetText', 'status', 'createdAt'
+          ])
+          && isId(gigId)
+          && isUser(data.posterId)
+          && isText(data.title, 5, 80)
+          && isText(data.description, 0, 2000)
+          && data.kind in ['gig', 'job']
+          && (data.city == null || isText(data.city, 2, 60))
+          && (data.budgetText == null || isText(data.budgetText, 1, 60))
+          && data.status == 'open'
+          && data.createdAt == request.time
+          && data.posterName == getData('users', request.auth.uid).displayName
+          && isMember(data.groupId);
+      }
+
+      // Posting first gets its own id, to learn whether an earlier attempt was committed.
+      allow get: if isProven() && resource == null;
+      allow read: if isMember(resource.data.groupId);
+      allow create: if isValidGig(request.resource.data);
+      allow update: if isUser(resource.data.posterId)
+        && changesOnly(['status'])
+        && request.resource.data.status == 'closed';
+    }
+
+    match /gigInterests/{interestId} {
+      function isValidInterest(data) {
+        let gig = getData('gigs', data.gigId);
+        return hasExactly(data,
+            ['gigId', 'groupId', 'posterId', 'userId', 'userName', 'note', 'createdAt'])
+          && isUser(data.userId)
+          && isId(data.gigId)
+          && interestId == buildOwnId(data.gigId)
+          && isText(data.note, 0, 300)
+          && data.createdAt == request.time
+          && data.userName == getData('users', request.auth.uid).displayName
+          && data.groupId == gig.groupId
+          && data.posterId == gig.posterId
+          && gig.posterId != request.auth.uid
+          && gig.status == 'open'
+          && isMember(gig.groupId);
+      }
+
+      allow get: if isOwnId(interestId);
+      allow read: if isUser(resource.data.posterId);
+      allow create: if isValidInterest(request.resource.data);
+      allow delete: if isUser(resource.data.userId);
     }
 
     match /config/{name} {

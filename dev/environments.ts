@@ -14,6 +14,8 @@ const DEV_PORTS = {
   tasks: 9499,
   smtp: 2525,
   inbox: 4600,
+  fcm: 4601,
+  apns: 4602,
 };
 export type Ports = typeof DEV_PORTS;
 

@@ -63,3 +63,7 @@ export function parseTags(text: string): string[] {
 }
 
 export const tagKeySchema = z.string().refine(isTagKey, 'Invalid tag');
+
+export function formatTags(tags: string[]): string {
+  return [...new Set(tags)].map((tag) => `#${tag}`).join(', ');
+}

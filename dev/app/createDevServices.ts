@@ -6,9 +6,15 @@ import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { PROJECT_ID, type Ports } from '../environments';
+import { LocalPushClient } from './LocalPushClient';
+import { unpaidBilling } from './unpaidBilling';
 
-/** The real services, connected to the emulators on `host`. */
-export function createDevServices(host: string, ports: Ports): Services {
+/** The real services, connected to the emulators on `host`, with stand-ins for the rest. */
+export function createDevServices(
+  host: string,
+  ports: Ports,
+): Services & { push: LocalPushClient } {
+  const inboxUrl = `http://${host}:${ports.inbox}`;
   const services = createServices(
     parseSettings({
       FIREBASE_API_KEY: 'local',
@@ -24,10 +30,15 @@ export function createDevServices(host: string, ports: Ports): Services {
   // A computer without a network reports being offline, although its emulators are reachable.
   async function checkConnection() {
     if (await services.network.checkConnection()) return true;
-    return fetch(`http://${host}:${ports.inbox}`).then(
+    return fetch(inboxUrl).then(
       ({ ok }) => ok,
       () => false,
     );
   }
-  return { ...services, network: { ...services.network, checkConnection } };
+  return {
+    ...services,
+    network: { ...services.network, checkConnection },
+    push: new LocalPushClient(inboxUrl),
+    billing: unpaidBilling,
+  };
 }

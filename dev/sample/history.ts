@@ -1,10 +1,10 @@
 import { faker } from '@faker-js/faker/locale/en_IN';
+import { DAY_MS } from '@domain/days';
 import type { FixtureUser } from '../fixtures/accounts';
 import type { MessageSpec } from '../fixtures/messages';
 import { generateId } from '../fixtures/writes';
 import type { Conversation } from './conversations';
 
-const DAY_MS = 86_400_000;
 const REPLY_DELAY_MS = 4 * 60_000;
 
 export function getDateDaysAgo(dayCount: number): Date {

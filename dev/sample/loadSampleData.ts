@@ -4,6 +4,7 @@ import { seedAccount, type FixtureUser } from '../fixtures/accounts';
 import { seedGroup, seedInviteLink, seedMembers, type FixtureGroup } from '../fixtures/groups';
 import { seedMessages } from '../fixtures/messages';
 import { runWithoutTriggers } from '../fixtures/writes';
+import { seedActivity, seedEvent, seedGigs, seedMicroApps } from './apps';
 import { COMMUNITY_CONVERSATIONS, INSTITUTE_CONVERSATIONS } from './conversations';
 import { buildHistory, getDateDaysAgo } from './history';
 import { buildMembers, SAMPLE_LOGINS } from './people';
@@ -45,6 +46,8 @@ async function seedCommunity(logins: Logins): Promise<FixtureGroup> {
       dayCount: 90,
     }),
   ]);
+  await seedGigs(group, members);
+  await seedActivity(group, members);
   return group;
 }
 
@@ -80,7 +83,10 @@ export async function loadSampleData(): Promise<void> {
       member: await seedAccount(SAMPLE_LOGINS.member),
     };
     await seedAccount(SAMPLE_LOGINS.newcomer);
+    const community = await seedCommunity(logins);
     await seedInstitute(logins);
-    await seedInviteLink(await seedCommunity(logins), { code: SAMPLE_INVITE_CODE });
+    await seedEvent(logins.creator, logins.member);
+    await seedMicroApps();
+    await seedInviteLink(community, { code: SAMPLE_INVITE_CODE });
   });
 }

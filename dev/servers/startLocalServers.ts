@@ -2,15 +2,17 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { Environment } from '../environments';
 import { startMailCatcher } from './mailCatcher';
+import { startPushServers } from './pushServers';
 
 /**
  * Starts the stand-ins for outside services. Everything that they receive can be read back from
- * the inbox port: `GET /?recipient=ADDRESS` returns a JSON array, oldest first.
+ * the inbox port: `GET /?recipient=ADDRESS_OR_TOKEN` returns a JSON array, oldest first.
  */
 export async function startLocalServers(
-  { host, ports }: Environment,
+  environment: Environment,
   log: (line: string) => void,
 ): Promise<void> {
+  const { host, ports } = environment;
   const itemsByRecipient = new Map<string, object[]>();
   function recordItem(item: { recipient: string }) {
     itemsByRecipient.set(item.recipient, [...(itemsByRecipient.get(item.recipient) ?? []), item]);
@@ -20,6 +22,8 @@ export async function startLocalServers(
     recordItem(mail);
     log(`Mail to ${mail.recipient}: ${mail.subject}`);
   });
+
+  await startPushServers(environment, recordItem);
 
   const inboxServer = createServer((request, response) => {
     const recipient = new URL(request.url ?? '', 'http://localhost').searchParams.get('recipient');

@@ -1,9 +1,10 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { PROJECT_ID, type Environment } from '../environments';
+import { getCredentialPaths, getStagingDirectory } from './localCredentials';
 import { findSetupProblems } from './prerequisites';
 import { runProgram } from './processes';
-import { getStagingDirectory, stageProject } from './stageProject';
+import { stageProject } from './stageProject';
 
 const OFFLINE_VARIABLES = {
   EXPO_OFFLINE: '1',
@@ -32,7 +33,7 @@ export async function runWithEmulators(
     'functions',
   ]);
   if (buildExitCode !== 0) return buildExitCode;
-  stageProject(environment);
+  await stageProject(environment);
 
   const directory = getStagingDirectory(environment);
   const dataDirectory = join(directory, 'data');
@@ -55,6 +56,7 @@ export async function runWithEmulators(
       env: {
         ...process.env,
         ...OFFLINE_VARIABLES,
+        NODE_EXTRA_CA_CERTS: getCredentialPaths(environment).tlsCertificate,
         // The emulator starts a process for each concurrent invocation.
         FUNCTIONS_EMULATOR_PARALLEL: '6',
         // Read by dev/app/app.config.js.

@@ -1,11 +1,15 @@
 import type { z } from 'zod';
+import { appContracts } from './apps';
 import { authContracts } from './auth';
+import { deviceContracts } from './devices';
 import { groupContracts } from './groups';
 import { inviteContracts } from './invites';
 import { messageContracts } from './messages';
 
 const contracts = {
+  ...appContracts,
   ...authContracts,
+  ...deviceContracts,
   ...groupContracts,
   ...inviteContracts,
   ...messageContracts,

@@ -18,3 +18,8 @@ export { deleteMessage, pinMessage, retagMessage } from './messages/callables';
 export { syncMessageCounts } from './messages/syncMessageCounts';
 export { getTagReach } from './messages/tagReach';
 export { serveSite } from './site/serveSite';
+export { registerDevice, unregisterDevice } from './push/devices';
+export { sendMessageAlerts } from './push/sendMessageAlerts';
+export { getEvent } from './groups/events';
+export { closeDailyStats, getAnalytics } from './stats/analytics';
+export { countActiveMembers, countJoinsAndLeaves } from './stats/memberEvents';

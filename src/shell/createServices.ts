@@ -4,8 +4,8 @@ import { deviceNetworkMonitor } from '@/shared/services/NetworkMonitor';
 import type { Services } from '@/shared/services/ServicesContext';
 import type { Settings } from '@/shared/services/settings';
 
-/** The real services. Nothing connects to a server until the app mounts. */
-export function createServices(settings: Settings): Services {
+/** The services that every entry point shares. Nothing connects until the app mounts. */
+export function createServices(settings: Settings): Omit<Services, 'push'> {
   const { firestore } = initializeFirebase(settings);
   return {
     settings,

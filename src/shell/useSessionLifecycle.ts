@@ -3,6 +3,7 @@ import type { Account } from '@/features/auth';
 import { restoreDrafts } from '@/features/composer';
 import { restoreGroups, startGroupsSync } from '@/features/groups';
 import { startMessaging, type MessagingClient } from '@/features/messages';
+import { startDeviceRegistration } from '@/features/notifications';
 import { startProfileSync } from '@/features/profile';
 import { startConfigSync } from '@/features/remote-config';
 import { restoreTagDirectories } from '@/features/tags';
@@ -26,6 +27,7 @@ async function startFeatures(session: UserSession, services: Services): Promise<
     startMessaging(session, services.messageGateway),
     startUnreadSync(session, services.messageGateway),
   ]);
+  startDeviceRegistration(session, services.push);
   startGroupsSync(session);
   return messaging;
 }

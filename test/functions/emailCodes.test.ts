@@ -1,7 +1,6 @@
 import { range } from 'es-toolkit';
 import { getAuth } from 'firebase-admin/auth';
 import { FieldValue } from 'firebase-admin/firestore';
-import { TEST_ENVIRONMENT } from '../../dev/environments';
 import { seedAccount } from '../../dev/fixtures/accounts';
 import { generateId } from '../../dev/fixtures/writes';
 import { requestEmailCode } from '../../functions/src';
@@ -38,8 +37,6 @@ async function failAttempts(count, code) {
 }
 
 beforeEach(() => {
-  process.env.SMTP_URL = `smtp://127.0.0.1:${TEST_ENVIRONMENT.ports.smtp}`;
-  process.env.MAIL_FROM = 'no-reply@example.com';
   email = `${generateId().toLowerCase()}@example.com`;
   clientAddress = generateId();
 });

@@ -4,8 +4,8 @@ import { seedMessages } from '../../dev/fixtures/messages';
 import { collections } from '../../functions/src/shared/database';
 import { callAs, getOutcome, seedTeam, seedUser } from '../support/server';
 
-const PUBLIC_CALLABLES = ['requestEmailCode', 'verifyEmailCode'];
-const UNSCOPED_CALLABLES = ['createGroup', 'previewInvite', 'joinByLink'];
+const PUBLIC_CALLABLES = ['requestEmailCode', 'verifyEmailCode', 'unregisterDevice'];
+const UNSCOPED_CALLABLES = ['createGroup', 'previewInvite', 'joinByLink', 'registerDevice'];
 
 /** For each callable that acts on a group, the refusal that a plain member gets, if any. */
 const MEMBER_REFUSALS = {
@@ -30,6 +30,8 @@ const MEMBER_REFUSALS = {
   deleteMessage: 'not author',
   retagMessage: 'not author',
   getTagReach: null,
+  getEvent: null,
+  getAnalytics: 'not creator',
 };
 
 let team, otherTeam, formerAdmin, request, initialVersions;
@@ -76,6 +78,7 @@ beforeAll(async () => {
     emails: ['new@example.com'],
     email: 'listed@example.com',
     tag: 'design',
+    days: 7,
     addedTags: ['design'],
     removedTags: [],
   };

@@ -1,9 +1,13 @@
 import fc from 'fast-check';
+import { TEST_ENVIRONMENT } from '../../dev/environments';
+import { getFunctionSettings } from '../../dev/tooling/stageProject';
 import { NodeXmlHttpRequest } from './NodeXmlHttpRequest';
 import { ISOLATED_PROJECT_ID } from './projects';
 
 Object.assign(globalThis, { XMLHttpRequest: NodeXmlHttpRequest });
 
+const { parameters, secrets } = getFunctionSettings(TEST_ENVIRONMENT);
+Object.assign(process.env, parameters, secrets);
 process.env.GCLOUD_PROJECT = ISOLATED_PROJECT_ID;
 process.env.FIREBASE_CONFIG = JSON.stringify({ projectId: ISOLATED_PROJECT_ID });
 

@@ -2,7 +2,7 @@ import { parseDocument } from '@domain/documents';
 import { channelSchema, type Channel } from '@domain/group';
 import { LIMITS } from '@domain/limits';
 import { toSearchKey } from '@domain/text';
-import type { Transaction } from 'firebase-admin/firestore';
+import type { QuerySnapshot, Transaction } from 'firebase-admin/firestore';
 import { runWithRole } from '../shared/access';
 import { createRefusal, defineCallable } from '../shared/callable';
 import { collections } from '../shared/database';
@@ -11,9 +11,16 @@ export function buildChannel(groupId: string, name: string, createdBy: string) {
   return { groupId, name, createdBy, archived: false };
 }
 
+export function queryChannels(groupId: string) {
+  return collections.channels.where('groupId', '==', groupId);
+}
+
+export function parseChannels({ docs }: QuerySnapshot): Channel[] {
+  return docs.map((document) => parseDocument(channelSchema, document));
+}
+
 async function readChannels(transaction: Transaction, groupId: string): Promise<Channel[]> {
-  const snapshot = await transaction.get(collections.channels.where('groupId', '==', groupId));
-  return snapshot.docs.map((document) => parseDocument(channelSchema, document));
+  return parseChannels(await transaction.get(queryChannels(groupId)));
 }
 
 /** The group's channels other than `channelId`, which must belong to the group. */

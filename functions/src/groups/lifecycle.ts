@@ -1,6 +1,8 @@
 import type { ParsedRequest } from '@domain/contracts';
 import { DEFAULT_CHANNEL_NAME } from '@domain/group';
 import { FieldValue } from 'firebase-admin/firestore';
+import { buildInviteLink } from '../invites/linkDocuments';
+import { generateInviteCode } from '../invites/links';
 import { getMembershipRef, requireRole, runWithRole } from '../shared/access';
 import { createRefusal, defineCallable } from '../shared/callable';
 import { collections, database } from '../shared/database';
@@ -27,6 +29,10 @@ export const createGroup = defineCallable('createGroup', async (fields, caller) 
     if (fields.parentGroupId !== null) {
       const parent = await requireRole(caller, fields.parentGroupId, 'creator', transaction);
       if (parent.group.parentGroupId !== null) throw createRefusal('nested event');
+      transaction.create(
+        collections.inviteLinks.doc(generateInviteCode()),
+        buildInviteLink(groupId, userId),
+      );
     }
     const roleLabel = fields.parentGroupId === null ? null : fields.roleLabel;
     transaction.create(groupRef, buildGroup({ ...fields, roleLabel }, userId));

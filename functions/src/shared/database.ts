@@ -1,9 +1,11 @@
 import { createHash } from 'node:crypto';
 import { parseDocument } from '@domain/documents';
+import { chunk, flatMapAsync } from 'es-toolkit';
 import { initializeApp } from 'firebase-admin/app';
 import {
   getFirestore,
   GrpcStatus,
+  type DocumentReference,
   type DocumentSnapshot,
   type Query,
 } from 'firebase-admin/firestore';
@@ -13,10 +15,15 @@ export const adminApp = initializeApp();
 export const database = getFirestore(adminApp);
 
 export const collections = {
+  blocks: database.collection('blocks'),
   channels: database.collection('channels'),
   countedTags: database.collection('countedTags'),
+  dailyStats: database.collection('dailyStats'),
+  devices: database.collection('devices'),
   emailCodes: database.collection('emailCodes'),
   entitlements: database.collection('entitlements'),
+  gigInterests: database.collection('gigInterests'),
+  gigs: database.collection('gigs'),
   groups: database.collection('groups'),
   groupTags: database.collection('groupTags'),
   inviteLinks: database.collection('inviteLinks'),
@@ -24,6 +31,9 @@ export const collections = {
   messages: database.collection('messages'),
   paidPlans: database.collection('paidPlans'),
   rateLimits: database.collection('rateLimits'),
+  readStates: database.collection('readStates'),
+  sentAlerts: database.collection('sentAlerts'),
+  threadFollows: database.collection('threadFollows'),
   users: database.collection('users'),
   whitelist: database.collection('whitelist'),
 };
@@ -33,6 +43,13 @@ export function parseOptionalDocument<Value>(
   snapshot: DocumentSnapshot | undefined,
 ): Value | null {
   return snapshot?.exists ? parseDocument(schema, snapshot) : null;
+}
+
+/** Unlike `getAll`, accepts any number of references, including none. */
+export function getAllDocuments(references: DocumentReference[]): Promise<DocumentSnapshot[]> {
+  return flatMapAsync(chunk(references, 500), (batch) => database.getAll(...batch), {
+    concurrency: 10,
+  });
 }
 
 export async function countDocuments(query: Query): Promise<number> {

@@ -1,7 +1,6 @@
 import { defineString } from 'firebase-functions/params';
+import { appId, appleTeamId } from '../shared/appIdentity';
 
-const appId = defineString('APP_ID', { description: 'iOS bundle id and Android package name' });
-const appleTeamId = defineString('APPLE_TEAM_ID');
 const androidFingerprint = defineString('ANDROID_CERT_SHA256');
 
 export function buildAppleAssociation() {

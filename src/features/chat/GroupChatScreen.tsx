@@ -39,6 +39,11 @@ export function GroupChatScreen({ navigation, route, group }: GroupScreenProps<'
             onPress={() => navigation.navigate('TagDirectory', { groupId })}
           />
           <IconButton
+            icon="grid-outline"
+            label="Group apps"
+            onPress={() => navigation.navigate('GroupApps', { groupId })}
+          />
+          <IconButton
             icon="settings-outline"
             label="Group settings"
             onPress={() => navigation.navigate('GroupSettings', { groupId })}

@@ -34,6 +34,11 @@ export function GroupSettingsScreen({ navigation, group }: GroupScreenProps<'Gro
 
       <SectionHeading>For everyone</SectionHeading>
       <OptionRow
+        icon="notifications-outline"
+        title="Notifications"
+        onPress={() => navigation.navigate('NotificationSettings', params)}
+      />
+      <OptionRow
         icon="people-outline"
         title="Members"
         onPress={() => navigation.navigate('Members', params)}
@@ -69,6 +74,15 @@ export function GroupSettingsScreen({ navigation, group }: GroupScreenProps<'Gro
             onPress={() => navigation.navigate('EditGroup', params)}
           />
         </>
+      )}
+
+      {role === 'creator' && (
+        <OptionRow
+          icon="bar-chart-outline"
+          title="Analytics"
+          description="Activity in numbers, without names"
+          onPress={() => navigation.navigate('Analytics', params)}
+        />
       )}
 
       <SectionHeading>Leaving</SectionHeading>

@@ -3,6 +3,7 @@ export { CreateGroupScreen } from './CreateGroupScreen';
 export { EditGroupScreen } from './EditGroupScreen';
 export {
   isGroupAdmin,
+  isJoinedGroup,
   observeGroups,
   subscribeToGroupRemoval,
   useJoinedGroup,
@@ -13,3 +14,4 @@ export { restoreGroups, startGroupsSync } from './model/groupsSync';
 export { useChannels } from './model/useChannels';
 export { withJoinedGroup, type GroupScreenProps } from './ui/withJoinedGroup';
 export { NoGroupsState } from './ui/NoGroupsState';
+export { GroupPicker } from './ui/GroupPicker';

@@ -1,19 +1,18 @@
-import { StyleSheet } from 'react-native';
 import type { GroupScreenProps } from '@/features/groups';
+import { QuietModeOffer } from '@/features/notifications';
 import { useProfile } from '@/features/profile';
 import { TagBrowser, useTagDirectory } from '@/features/tags';
-import { GUTTER } from '@/shared/theme';
-import { ActionButton, Column, ScreenFrame, ThemedText } from '@/shared/ui';
+import { ActionBar, ActionButton, ScreenFrame, ThemedText } from '@/shared/ui';
 
 /** Follows a join, so that one tap on a tag fills the Relevant tab. */
-export function GroupWelcomeScreen({ navigation, group }: GroupScreenProps<'GroupWelcome'>) {
+export function GroupWelcomeScreen({ navigation, route, group }: GroupScreenProps<'GroupWelcome'>) {
   const { interests } = useProfile();
   const hasMatches = useTagDirectory(group.id).tags.some(({ tag }) => interests.includes(tag));
   return (
     <ScreenFrame
       title={group.name}
       footer={
-        <Column style={styles.footer}>
+        <ActionBar>
           <ActionButton
             size="large"
             kind={hasMatches ? 'filled' : 'outlined'}
@@ -25,7 +24,7 @@ export function GroupWelcomeScreen({ navigation, group }: GroupScreenProps<'Grou
               })
             }
           />
-        </Column>
+        </ActionBar>
       }
     >
       <TagBrowser
@@ -42,11 +41,10 @@ export function GroupWelcomeScreen({ navigation, group }: GroupScreenProps<'Grou
               Tap the tags you want to follow. Their messages, old and new, gather in your Relevant
               tab.
             </ThemedText>
+            <QuietModeOffer group={group} memberCount={route.params.memberCount} />
           </>
         }
       />
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({ footer: { paddingHorizontal: GUTTER, paddingVertical: 12 } });

@@ -13,6 +13,7 @@ import {
   ScrollScreen,
 } from '@/shared/ui';
 import { InviteDetails } from './ui/InviteDetails';
+import { PaymentNotice } from './ui/PaymentNotice';
 
 const TITLE = 'Join group';
 
@@ -76,6 +77,7 @@ export function InvitePreviewScreen({ navigation, route }: ScreenProps<'InvitePr
               <ActionButton
                 label={preview.isMember ? 'Open group' : 'Join'}
                 isBusy={join.isPending}
+                isDisabled={preview.isPaymentRequired}
                 onPress={join.mutate}
               />
             </Column>
@@ -84,6 +86,9 @@ export function InvitePreviewScreen({ navigation, route }: ScreenProps<'InvitePr
       }
     >
       <InviteDetails preview={preview} />
+      {preview.isPaymentRequired && (
+        <PaymentNotice groupId={preview.group.id} plans={preview.plans} />
+      )}
     </ScrollScreen>
   );
 }

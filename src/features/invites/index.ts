@@ -7,3 +7,4 @@ export {
   startInviteLinkListener,
   usePendingInviteCode,
 } from './model/pendingInvite';
+export { useInviteSharing } from './model/useInviteSharing';

@@ -1,1 +1,1 @@
-export { startConfigSync, useFlags } from './model/configStores';
+export { startConfigSync, useFlags, useMicroApps } from './model/configStores';

@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { httpsCallable } from 'firebase/functions';
 import {
   CALLABLE_CONTRACTS,
@@ -26,13 +26,6 @@ export function getCallableQuery<Name extends CallableName>(
   request: RequestInput<Name>,
 ) {
   return { queryKey: [name, request], queryFn: () => callFunction(name, request) };
-}
-
-export function useCallableQuery<Name extends CallableName>(
-  name: Name,
-  request: RequestInput<Name>,
-) {
-  return useQuery(getCallableQuery(name, request));
 }
 
 /** Pages through the callable `name`. `parameters` are the other inputs that `fetchPage` uses. */

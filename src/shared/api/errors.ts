@@ -35,6 +35,7 @@ export function isPermissionDenied(error: unknown): boolean {
 /** User-facing text. The SDK reports a network failure and a server crash identically. */
 export function describeError(error: unknown): string {
   if (error instanceof OfflineError) return "You're offline. Reconnect and try again.";
+  if (isPermissionDenied(error)) return 'That is no longer available to you.';
   return (
     refusalSchema.safeParse(error).data?.details.message ??
     "We couldn't reach Tagora. Check your connection and try again."

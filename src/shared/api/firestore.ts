@@ -1,6 +1,7 @@
 import {
   getDocsFromServer,
   onSnapshot,
+  runTransaction,
   Timestamp,
   type DocumentReference,
   type Query,
@@ -8,6 +9,7 @@ import {
 import type { z } from 'zod';
 import { parseDocument, splitTimestamp } from '@domain/documents';
 import type { Observer, Unsubscribe } from '../services/observer';
+import { getErrorCode, isPermissionDenied } from './errors';
 
 // Snapshots from the SDK's memory cache can be empty or partial, so they are ignored. Metadata
 // events are needed to receive the server's confirmation of an unchanged result.
@@ -15,6 +17,27 @@ const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
 export function toFirestoreTimestamp(timestamp: number): Timestamp {
   return new Timestamp(...splitTimestamp(timestamp));
+}
+
+/** An idempotent create. Unlike `setDoc`, it rejects when offline instead of committing later. */
+export async function createIfMissing(reference: DocumentReference, fields: object): Promise<void> {
+  const attemptCreate = () =>
+    runTransaction(
+      reference.firestore,
+      async (transaction) => {
+        const snapshot = await transaction.get(reference);
+        if (!snapshot.exists()) transaction.set(reference, fields);
+      },
+      { maxAttempts: 1 },
+    );
+  try {
+    await attemptCreate();
+  } catch (error) {
+    if (!isPermissionDenied(error) && getErrorCode(error) !== 'already-exists') throw error;
+    // An earlier, timed-out attempt that commits between the get and the set causes either code.
+    // Repeating distinguishes that from a real refusal.
+    await attemptCreate();
+  }
 }
 
 /** Rejects when offline, where `getDocs` would resolve with an empty result. */

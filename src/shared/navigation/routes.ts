@@ -1,4 +1,8 @@
-import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  useNavigation,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
@@ -8,6 +12,7 @@ import type { Message } from '@domain/message';
 export type TabParams = {
   Groups: undefined;
   Relevant: undefined;
+  Apps: undefined;
   Profile: undefined;
 };
 
@@ -22,12 +27,19 @@ export type GroupStackParams = {
   TagDirectory: InGroup;
   GroupWelcome: InGroup<{ memberCount: number }>;
   GroupSettings: InGroup;
+  NotificationSettings: InGroup;
   EditGroup: InGroup;
   Channels: InGroup;
   Members: InGroup;
   InviteLinks: InGroup;
   Whitelist: InGroup;
   WhitelistImport: InGroup;
+  Analytics: InGroup;
+  GroupApps: InGroup;
+  Events: InGroup;
+  Gigs: InGroup;
+  PostGig: InGroup;
+  Gig: InGroup<{ gigId: string }>;
 };
 
 export type StackParams = GroupStackParams & {
@@ -51,6 +63,13 @@ export function getContextParams(message: Message): StackParams['MessageContext'
   return { groupId, channelId, messageId, createdAt };
 }
 
+export function getRouteGroupId({ params }: { params?: object }): unknown {
+  return params && 'groupId' in params ? params.groupId : undefined;
+}
+
 export function useStackNavigation() {
   return useNavigation<NativeStackNavigationProp<StackParams>>();
 }
+
+/** For navigation from outside every screen. */
+export const navigationRef = createNavigationContainerRef<StackParams>();

@@ -37,6 +37,11 @@ export function ScreenFrame({ children, footer, ...header }: Props) {
   );
 }
 
+/** Pads the buttons in a footer. */
+export function ActionBar({ children }: PropsWithChildren) {
+  return <View style={useStyles().footerContent}>{children}</View>;
+}
+
 /** For forms and settings. The focused field scrolls clear of the keyboard and the footer. */
 export function ScrollScreen({ children, footer, gap = 10, ...header }: Props & { gap?: number }) {
   const styles = useStyles();
@@ -57,7 +62,7 @@ export function ScrollScreen({ children, footer, gap = 10, ...header }: Props & 
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           style={[Boolean(footer) && styles.footer, { paddingBottom: bottomInset }]}
         >
-          {footer && <View style={styles.footerContent}>{footer}</View>}
+          {footer && <ActionBar>{footer}</ActionBar>}
         </View>
       </KeyboardStickyView>
     </View>

@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AccountScreen } from '@/features/account';
+import { AppsScreen } from '@/features/apps';
 import { GroupListScreen } from '@/features/group-list';
 import { RelevantScreen } from '@/features/relevant';
 import { useTotalUnread } from '@/features/unread';
@@ -12,7 +13,12 @@ import { TEXT_VARIANTS, usePalette } from '@/shared/theme';
 import { formatUnreadCount, Icon } from '@/shared/ui';
 
 const TAB_BAR_HEIGHT = 56;
-const TAB_ICONS = { Groups: 'chatbubbles', Relevant: 'sparkles', Profile: 'person' } as const;
+const TAB_ICONS = {
+  Groups: 'chatbubbles',
+  Relevant: 'sparkles',
+  Apps: 'grid',
+  Profile: 'person',
+} as const;
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -51,6 +57,7 @@ export function BottomTabs() {
         component={RelevantScreen}
         options={getBadgeOptions(relevantCount)}
       />
+      <Tab.Screen name="Apps" component={AppsScreen} />
       <Tab.Screen name="Profile" component={AccountScreen} />
     </Tab.Navigator>
   );

@@ -1,3 +1,5 @@
+import { AnalyticsScreen } from '@/features/analytics';
+import { GroupAppsScreen } from '@/features/apps';
 import { SetPasswordScreen } from '@/features/auth';
 import {
   GroupChatScreen,
@@ -5,6 +7,8 @@ import {
   PinnedMessagesScreen,
   TagFeedScreen,
 } from '@/features/chat';
+import { EventsScreen } from '@/features/events';
+import { GigScreen, GigsScreen, PostGigScreen } from '@/features/gigs';
 import { ChannelsScreen, GroupSettingsScreen, MembersScreen } from '@/features/group-settings';
 import { CreateGroupScreen, EditGroupScreen, withJoinedGroup } from '@/features/groups';
 import {
@@ -13,6 +17,7 @@ import {
   InviteLinksScreen,
   InvitePreviewScreen,
 } from '@/features/invites';
+import { NotificationSettingsScreen } from '@/features/notifications';
 import { EditProfileScreen } from '@/features/profile';
 import { TagDirectoryScreen } from '@/features/tags';
 import { ThreadScreen } from '@/features/threads';
@@ -31,12 +36,22 @@ const groupScreens = (
     <Stack.Screen name="TagDirectory" component={withJoinedGroup(TagDirectoryScreen)} />
     <Stack.Screen name="GroupWelcome" component={withJoinedGroup(GroupWelcomeScreen)} />
     <Stack.Screen name="GroupSettings" component={withJoinedGroup(GroupSettingsScreen)} />
+    <Stack.Screen
+      name="NotificationSettings"
+      component={withJoinedGroup(NotificationSettingsScreen)}
+    />
     <Stack.Screen name="EditGroup" component={withJoinedGroup(EditGroupScreen)} />
     <Stack.Screen name="Channels" component={withJoinedGroup(ChannelsScreen)} />
     <Stack.Screen name="Members" component={withJoinedGroup(MembersScreen)} />
     <Stack.Screen name="InviteLinks" component={withJoinedGroup(InviteLinksScreen)} />
     <Stack.Screen name="Whitelist" component={withJoinedGroup(WhitelistScreen)} />
     <Stack.Screen name="WhitelistImport" component={withJoinedGroup(WhitelistImportScreen)} />
+    <Stack.Screen name="Analytics" component={withJoinedGroup(AnalyticsScreen)} />
+    <Stack.Screen name="GroupApps" component={withJoinedGroup(GroupAppsScreen)} />
+    <Stack.Screen name="Events" component={withJoinedGroup(EventsScreen)} />
+    <Stack.Screen name="Gigs" component={withJoinedGroup(GigsScreen)} />
+    <Stack.Screen name="PostGig" component={withJoinedGroup(PostGigScreen)} />
+    <Stack.Screen name="Gig" component={withJoinedGroup(GigScreen)} />
   </>
 );
 

@@ -2,7 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactNode } from 'react';
-import type { StackParams } from '@/shared/navigation/routes';
+import { navigationRef, type StackParams } from '@/shared/navigation/routes';
 import { usePalette } from '@/shared/theme';
 
 export const Stack = createNativeStackNavigator<StackParams>();
@@ -27,6 +27,7 @@ export function NavigationRoot({ children, whenReady }: Props) {
   };
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={{ ...DefaultTheme, dark: palette.isDark, colors }}
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import {
   EnterCodeScreen,
   PasswordSignInScreen,
@@ -5,12 +6,16 @@ import {
   signOutAndErase,
   WelcomeScreen,
 } from '@/features/auth';
+import { startDeviceRelease } from '@/features/notifications';
 import { ProfileSetupScreen } from '@/features/profile';
 import { useAction } from '@/shared/hooks/useAction';
+import { useServices } from '@/shared/services/ServicesContext';
 import { useUserSession } from '@/shared/session/UserSession';
 import { NavigationRoot, Stack } from './NavigationRoot';
 
 export function SignInNavigator() {
+  const { push } = useServices();
+  useEffect(() => startDeviceRelease(push), [push]);
   return (
     <NavigationRoot>
       <Stack.Screen name="Welcome" component={WelcomeScreen} />

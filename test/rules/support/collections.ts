@@ -1,6 +1,6 @@
 import { omit } from 'es-toolkit';
 import { serverTimestamp } from 'firebase/firestore';
-import { buildMessageDocument, buildReadState } from './world';
+import { buildGig, buildGigInterest, buildMessageDocument, buildReadState } from './world';
 
 const OWNER = ['owner'];
 const MEMBERS = ['member', 'admin', 'creator', 'owner'];
@@ -26,6 +26,9 @@ const SERVER_COLLECTIONS = [
   'countedTags',
   'paidPlans',
   'entitlements',
+  'dailyStats',
+  'devices',
+  'sentAlerts',
   'unknown',
 ];
 
@@ -97,6 +100,20 @@ export const COLLECTIONS = {
     filter: { userId: owner.id },
     change: { messageId: 'other' },
     allowed: { get: OWNER, list: OWNER, create: OWNER, delete: OWNER },
+  }),
+  gigs: (world) => ({
+    path: `gigs/${world.gigId}`,
+    fields: buildGig(world, world.owner),
+    filter: { groupId: world.groupId },
+    change: { status: 'closed' },
+    allowed: { get: MEMBERS, list: MEMBERS, create: OWNER, update: OWNER },
+  }),
+  gigInterests: (world) => ({
+    path: `gigInterests/${world.gigId}_${world.owner.id}`,
+    fields: buildGigInterest(world, world.owner),
+    filter: { posterId: world.creator.id },
+    change: { note: 'Edited' },
+    allowed: { get: ['creator', 'owner'], list: ['creator'], create: OWNER, delete: OWNER },
   }),
   config: () => ({
     path: 'config/flags',

@@ -3,6 +3,7 @@ import { buildMessageFields } from '@domain/message';
 import { getMessageAuthor } from '@domain/profile';
 import { seedMembers } from '../../../dev/fixtures/groups';
 import { seedMessages } from '../../../dev/fixtures/messages';
+import { collections } from '../../../functions/src/shared/database';
 import { buildInput } from '../../support/buildMessage';
 import { seedTeam, seedUser } from '../../support/server';
 
@@ -13,7 +14,11 @@ export async function seedWorld() {
   await seedMembers(team.group, [owner]);
   await seedMembers(team.group, [formerMember], 'member', { leftAt: new Date() });
   const [messageId] = await seedMessages(team.group, [{ author: owner, text: 'Hello #design' }]);
-  return { ...team, owner, formerMember, messageId, ownId: `${team.groupId}_${owner.id}` };
+  const { id: gigId } = await collections.gigs.add({
+    ...buildGig(team, team.creator),
+    createdAt: new Date(),
+  });
+  return { ...team, gigId, owner, formerMember, messageId, ownId: `${team.groupId}_${owner.id}` };
 }
 
 export function buildMessageDocument({ group, owner }, clientId, text = 'Hello #design') {
@@ -21,6 +26,37 @@ export function buildMessageDocument({ group, owner }, clientId, text = 'Hello #
   return {
     ...buildMessageFields(input, getMessageAuthor(owner)),
     clientId,
+    createdAt: serverTimestamp(),
+  };
+}
+
+export function buildGig({ groupId }, poster) {
+  const content = {
+    title: 'Logo refresh',
+    description: '',
+    kind: 'gig',
+    city: null,
+    budgetText: null,
+  };
+  return {
+    ...content,
+    groupId,
+    posterId: poster.id,
+    posterName: poster.displayName,
+    status: 'open',
+    createdAt: serverTimestamp(),
+  };
+}
+
+/** An interest in the world's gig, whose poster is the creator. */
+export function buildGigInterest({ groupId, gigId, creator }, user) {
+  return {
+    gigId,
+    groupId,
+    posterId: creator.id,
+    userId: user.id,
+    userName: user.displayName,
+    note: 'Hello',
     createdAt: serverTimestamp(),
   };
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { Channel } from '@domain/group';
-import { ActionSheet, Chip, Icon } from '@/shared/ui';
+import { Chip, Icon, SelectionSheet } from '@/shared/ui';
 
 interface Props {
   channel: Channel;
@@ -22,17 +22,13 @@ export function ChannelPicker({ channel, channels, onSelect }: Props) {
         trailing={onSelect && <Icon name="chevron-down" size={14} color="muted" />}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && (
-        <ActionSheet
+      {isOpen && onSelect && (
+        <SelectionSheet
           title="Post in"
+          options={channels.filter(({ archived }) => !archived)}
+          selectedId={channel.id}
+          onSelect={onSelect}
           onClose={() => setIsOpen(false)}
-          actions={channels
-            .filter(({ archived }) => !archived)
-            .map(({ id, name }) => ({
-              icon: id === channel.id ? 'checkmark-circle' : 'ellipse-outline',
-              label: name,
-              onPress: () => onSelect?.(id),
-            }))}
         />
       )}
     </>

@@ -26,6 +26,10 @@ export function useJoinedGroup(groupId: string): JoinedGroup | undefined {
   return useGroupsStore(({ groups }) => groups?.find(({ id }) => id === groupId));
 }
 
+export function isJoinedGroup(groupId: string): boolean {
+  return useGroupsStore.getState().groups?.some(({ id }) => id === groupId) ?? false;
+}
+
 export function isGroupAdmin(group: JoinedGroup): boolean {
   return hasRole(group.membership.role, 'admin');
 }

@@ -1,9 +1,8 @@
-import { buildInviteUrl, getInviteStatus, type InviteLink } from '@domain/invites';
+import { getInviteStatus, type InviteLink } from '@domain/invites';
 import { convertToTimestamp } from '@domain/primitives';
 import { formatCount } from '@domain/text';
 import { callFunction, refreshCallable } from '@/shared/api/callables';
 import { useAction } from '@/shared/hooks/useAction';
-import { useServices } from '@/shared/services/ServicesContext';
 import {
   ActionButton,
   Column,
@@ -15,7 +14,7 @@ import {
 } from '@/shared/ui';
 import { copyText } from '@/shared/utils/clipboard';
 import { formatShortDate } from '@/shared/utils/dates';
-import { shareText } from '@/shared/utils/shareText';
+import { useInviteSharing } from '../model/useInviteSharing';
 
 const STATUS_PILLS = {
   active: { label: 'Active', hue: 'green' },
@@ -31,7 +30,7 @@ function describeLimits({ uses, maxUses, expiresAt }: InviteLink): string {
 }
 
 export function InviteLinkPanel({ link, groupName }: { link: InviteLink; groupName: string }) {
-  const url = buildInviteUrl(useServices().settings.SITE_URL, link.code);
+  const { url, shareInvite } = useInviteSharing(link.code, groupName);
   const status = getInviteStatus(link, convertToTimestamp(new Date()));
   const revoke = useAction(async () => {
     await callFunction('revokeInviteLink', { groupId: link.groupId, code: link.code });
@@ -61,12 +60,7 @@ export function InviteLinkPanel({ link, groupName }: { link: InviteLink; groupNa
       </ThemedText>
       {status === 'active' && (
         <Row wrap>
-          <ActionButton
-            size="small"
-            icon="share-outline"
-            label="Share"
-            onPress={() => void shareText(`Join ${groupName} on Tagora: ${url}`)}
-          />
+          <ActionButton size="small" icon="share-outline" label="Share" onPress={shareInvite} />
           <ActionButton
             size="small"
             kind="outlined"

@@ -4,7 +4,6 @@ import {
   documentId,
   limit,
   orderBy,
-  runTransaction,
   serverTimestamp,
   startAfter,
   startAt,
@@ -12,9 +11,9 @@ import {
   type Firestore,
 } from 'firebase/firestore';
 import { buildMessageFields, messageSchema, type Position } from '@domain/message';
-import { getErrorCode, isPermissionDenied } from '@/shared/api/errors';
 import { buildFeedQuery } from '@/shared/api/feedQuery';
 import {
+  createIfMissing,
   fetchDocuments,
   subscribeToDocument,
   subscribeToQuery,
@@ -39,32 +38,12 @@ export function createFirestoreMessageGateway(firestore: Firestore): MessageGate
   return {
     createMessageId: () => doc(messages).id,
 
-    // A transaction, because `setDoc` never rejects offline and a replayed one is refused.
-    async sendMessage(messageId, input, author) {
-      const messageRef = doc(messages, messageId);
-      const fields = {
+    sendMessage: (messageId, input, author) =>
+      createIfMissing(doc(messages, messageId), {
         ...buildMessageFields(input, author),
         clientId: messageId,
         createdAt: serverTimestamp(),
-      };
-      const createIfMissing = () =>
-        runTransaction(
-          firestore,
-          async (transaction) => {
-            const snapshot = await transaction.get(messageRef);
-            if (!snapshot.exists()) transaction.set(messageRef, fields);
-          },
-          { maxAttempts: 1 },
-        );
-      try {
-        await createIfMissing();
-      } catch (error) {
-        if (!isPermissionDenied(error) && getErrorCode(error) !== 'already-exists') throw error;
-        // An earlier, timed-out attempt that commits between the get and the set causes either
-        // code. Repeating distinguishes that from a real refusal.
-        await createIfMissing();
-      }
-    },
+      }),
 
     async fetchPage(feed, direction, from, count) {
       const constraints = [...buildOrder(direction), buildCursor(direction, from), limit(count)];

@@ -1,14 +1,7 @@
-import {
-  arrayRemove,
-  arrayUnion,
-  doc,
-  runTransaction,
-  serverTimestamp,
-  updateDoc,
-} from 'firebase/firestore';
+import { arrayRemove, arrayUnion, doc, serverTimestamp, updateDoc } from 'firebase/firestore';
 import { profileSchema, type Profile, type ProfileInput } from '@domain/profile';
 import { toSearchKey } from '@domain/text';
-import { subscribeToDocument } from '@/shared/api/firestore';
+import { createIfMissing, subscribeToDocument } from '@/shared/api/firestore';
 import { runWrite } from '@/shared/api/requests';
 import { getFirebase } from '@/shared/firebase/firebaseClients';
 import type { Observer } from '@/shared/services/observer';
@@ -25,15 +18,9 @@ export function subscribeToProfile(userId: string, observer: Observer<Profile | 
   return subscribeToDocument(getProfileRef(userId), profileSchema, observer);
 }
 
-/** A transaction has no optimistic snapshot, so the app opens only once the profile is stored. */
 export function createProfile(userId: string, email: string, input: ProfileInput): Promise<void> {
-  return runWrite(() =>
-    runTransaction(getFirebase().firestore, async (transaction) => {
-      const snapshot = await transaction.get(getProfileRef(userId));
-      if (snapshot.exists()) return;
-      transaction.set(snapshot.ref, { ...addCityKey(input), email, createdAt: serverTimestamp() });
-    }),
-  );
+  const fields = { ...addCityKey(input), email, createdAt: serverTimestamp() };
+  return runWrite(() => createIfMissing(getProfileRef(userId), fields));
 }
 
 export function updateProfile(userId: string, input: ProfileInput): Promise<void> {

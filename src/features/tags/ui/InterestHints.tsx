@@ -1,15 +1,9 @@
-import { uniq } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
+import { formatTags } from '@domain/tags';
 import { Column, Icon, IconButton, Panel, Row, ThemedText } from '@/shared/ui';
 import { dismissHints } from '../model/tagStore';
 import { useInterestHints } from '../model/useInterestHints';
 import { InterestToggles } from './InterestToggles';
-
-function formatTags(tags: string[]): string {
-  return uniq(tags)
-    .map((tag) => `#${tag}`)
-    .join(', ');
-}
 
 /** Offers the group's near misses of the user's interests, and names interests it never used. */
 export function InterestHints({ groupId }: { groupId: string }) {

@@ -1,0 +1,2 @@
+export { AppsScreen } from './AppsScreen';
+export { GroupAppsScreen } from './GroupAppsScreen';

@@ -1,0 +1,3 @@
+export { GigScreen } from './GigScreen';
+export { GigsScreen } from './GigsScreen';
+export { PostGigScreen } from './PostGigScreen';
