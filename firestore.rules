@@ -193,6 +193,20 @@ service cloud.firestore {
       allow create: if isValidFollow(request.resource.data);
     }
 
+    match /blocks/{blockId} {
+      function isValidBlock(data) {
+        return hasExactly(data, ['userId', 'blockedId', 'blockedName'])
+          && isUser(data.userId)
+          && isId(data.blockedId)
+          && data.blockedId != data.userId
+          && blockId == buildOwnId(data.blockedId)
+          && isText(data.blockedName, 2, 40);
+      }
+
+      allow read, delete: if isUser(resource.data.userId);
+      allow create, update: if isValidBlock(request.resource.data);
+    }
+
     match /gigs/{gigId} {
       function isValidGig(data) {
         return hasExactly(data, [

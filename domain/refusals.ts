@@ -21,6 +21,7 @@ export const REFUSALS = {
   'not found': ['not-found', 'That is no longer in this group.'],
   'creator protected': ['failed-precondition', "The group's creator can't be removed or demoted."],
   'creator leaving': ['failed-precondition', 'Transfer the group or delete it before you leave.'],
+  'owns groups': ['failed-precondition', 'First transfer or delete the groups that you created.'],
   'nested event': ['failed-precondition', 'That group is already part of another event.'],
   'channel exists': ['already-exists', 'This group already has a channel with that name.'],
   'channel limit': [

@@ -20,6 +20,9 @@ export function createDevServices(
       FIREBASE_API_KEY: 'local',
       FIREBASE_APP_ID: 'local',
       FIREBASE_PROJECT_ID: PROJECT_ID,
+      TERMS_URL: 'https://example.com/terms',
+      PRIVACY_URL: 'https://example.com/privacy',
+      CONTACT_URL: 'mailto:support@example.com',
       SITE_URL: `http://localhost:${ports.web}`,
     }),
   );

@@ -9,4 +9,5 @@ export const authContracts = {
     request: z.object({ email: emailSchema, code: emailCodeSchema }),
     response: z.object({ token: z.string() }),
   },
+  deleteAccount: { request: z.object({ code: emailCodeSchema }), response: emptyResponse },
 };

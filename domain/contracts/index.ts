@@ -5,6 +5,7 @@ import { deviceContracts } from './devices';
 import { groupContracts } from './groups';
 import { inviteContracts } from './invites';
 import { messageContracts } from './messages';
+import { moderationContracts } from './moderation';
 
 const contracts = {
   ...appContracts,
@@ -13,6 +14,7 @@ const contracts = {
   ...groupContracts,
   ...inviteContracts,
   ...messageContracts,
+  ...moderationContracts,
 };
 type Contracts = typeof contracts;
 

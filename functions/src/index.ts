@@ -1,6 +1,6 @@
 import './shared/globalOptions';
 
-export { requestEmailCode, verifyEmailCode } from './auth/callables';
+export { deleteAccount, requestEmailCode, verifyEmailCode } from './auth/callables';
 export { syncMembershipProfiles } from './auth/syncMembershipProfiles';
 export { archiveChannel, createChannel, renameChannel } from './groups/channels';
 export { createGroup, deleteGroup, setJoinMode, updateGroup } from './groups/lifecycle';
@@ -23,3 +23,4 @@ export { sendMessageAlerts } from './push/sendMessageAlerts';
 export { getEvent } from './groups/events';
 export { closeDailyStats, getAnalytics } from './stats/analytics';
 export { countActiveMembers, countJoinsAndLeaves } from './stats/memberEvents';
+export { dismissReport, listReports, reportMessage } from './messages/reports';

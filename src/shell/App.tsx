@@ -1,28 +1,18 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type PropsWithChildren } from 'react';
-import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useEffect } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { startAccountSync } from '@/features/auth';
 import { startInviteLinkListener } from '@/features/invites';
 import { queryClient } from '@/shared/api/queryClient';
 import { ServicesContext, type Services } from '@/shared/services/ServicesContext';
-import { createStyleHook, MAX_COLUMN_WIDTH, PaletteProvider } from '@/shared/theme';
+import { PaletteProvider } from '@/shared/theme';
 import { ConfirmationHost, ToastHost } from '@/shared/ui';
+import { AppColumn } from './AppColumn';
 import { startDeviceMonitor } from './deviceMonitor';
+import { CrashBoundary } from './errorScreens';
 import { SessionGate } from './SessionGate';
-
-/** In a wide window the app is a centred column of phone width. */
-function AppColumn({ children }: PropsWithChildren) {
-  const styles = useStyles();
-  return (
-    <GestureHandlerRootView style={styles.window}>
-      <View style={styles.column}>{children}</View>
-    </GestureHandlerRootView>
-  );
-}
 
 export function App({ services }: { services: Services }) {
   useEffect(() => startDeviceMonitor(services.network), [services]);
@@ -36,7 +26,9 @@ export function App({ services }: { services: Services }) {
             <PaletteProvider>
               <AppColumn>
                 <StatusBar style="auto" />
-                <SessionGate />
+                <CrashBoundary>
+                  <SessionGate />
+                </CrashBoundary>
                 <ConfirmationHost />
                 <ToastHost />
               </AppColumn>
@@ -47,14 +39,3 @@ export function App({ services }: { services: Services }) {
     </ServicesContext>
   );
 }
-
-const useStyles = createStyleHook((palette) => ({
-  window: { flex: 1, alignItems: 'center', backgroundColor: palette.quietFill },
-  column: {
-    flex: 1,
-    width: '100%',
-    maxWidth: MAX_COLUMN_WIDTH,
-    overflow: 'hidden',
-    backgroundColor: palette.page,
-  },
-}));

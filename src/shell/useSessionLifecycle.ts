@@ -3,6 +3,7 @@ import type { Account } from '@/features/auth';
 import { restoreDrafts } from '@/features/composer';
 import { restoreGroups, startGroupsSync } from '@/features/groups';
 import { startMessaging, type MessagingClient } from '@/features/messages';
+import { startBlockSync } from '@/features/moderation';
 import { startDeviceRegistration } from '@/features/notifications';
 import { startProfileSync } from '@/features/profile';
 import { startConfigSync } from '@/features/remote-config';
@@ -19,6 +20,7 @@ async function startFeatures(session: UserSession, services: Services): Promise<
     eraseOtherUsers(session.userId),
     startProfileSync(session),
     startConfigSync(session),
+    startBlockSync(session),
     restoreGroups(session),
     restoreDrafts(session),
     restoreTagDirectories(session),

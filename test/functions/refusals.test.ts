@@ -5,7 +5,13 @@ import { collections } from '../../functions/src/shared/database';
 import { callAs, getOutcome, seedTeam, seedUser } from '../support/server';
 
 const PUBLIC_CALLABLES = ['requestEmailCode', 'verifyEmailCode', 'unregisterDevice'];
-const UNSCOPED_CALLABLES = ['createGroup', 'previewInvite', 'joinByLink', 'registerDevice'];
+const UNSCOPED_CALLABLES = [
+  'createGroup',
+  'previewInvite',
+  'joinByLink',
+  'registerDevice',
+  'deleteAccount',
+];
 
 /** For each callable that acts on a group, the refusal that a plain member gets, if any. */
 const MEMBER_REFUSALS = {
@@ -29,6 +35,9 @@ const MEMBER_REFUSALS = {
   pinMessage: 'not admin',
   deleteMessage: 'not author',
   retagMessage: 'not author',
+  reportMessage: null,
+  listReports: 'not admin',
+  dismissReport: 'not admin',
   getTagReach: null,
   getEvent: null,
   getAnalytics: 'not creator',
@@ -79,6 +88,7 @@ beforeAll(async () => {
     email: 'listed@example.com',
     tag: 'design',
     days: 7,
+    reason: 'spam',
     addedTags: ['design'],
     removedTags: [],
   };

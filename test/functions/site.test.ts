@@ -1,6 +1,4 @@
-import { PROJECT_ID, TEST_ENVIRONMENT } from '../../dev/environments';
-
-const SITE_URL = `http://127.0.0.1:${TEST_ENVIRONMENT.ports.functions}/${PROJECT_ID}/us-central1/serveSite`;
+import { SITE_URL } from '../support/projects';
 
 test('the invite page shows the code and opens the app', async () => {
   const html = await (await fetch(`${SITE_URL}/join/aB3dE5gH7j`)).text();
@@ -27,4 +25,12 @@ test('serves the Android association file as JSON', async () => {
   expect(await response.json()).toMatchObject([
     { target: { package_name: 'app.tagora', sha256_cert_fingerprints: ['00:00'] } },
   ]);
+});
+
+test('the deletion form escapes the address that it shows again', async () => {
+  const response = await fetch(`${SITE_URL}/delete-account`, {
+    method: 'POST',
+    body: new URLSearchParams({ email: '"><b>' }),
+  });
+  expect(await response.text()).toContain('value="&quot;&gt;&lt;b&gt;"');
 });

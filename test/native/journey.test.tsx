@@ -43,6 +43,7 @@ async function signUp(email) {
   await pressButton('Sign in');
   await fillField('Name', 'Asha Rao');
   await fillField('Interests', 'design');
+  fireEvent.press(screen.getByRole('checkbox'));
   await pressButton('Continue');
 }
 

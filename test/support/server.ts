@@ -11,7 +11,8 @@ export function getProvenClaims(user) {
 
 /** Runs a callable's handler in this process. A null `user` is signed out. */
 export function callAs(user, name, data) {
-  return functions[name].run({
+  const { [name]: callable } = functions;
+  return callable.run({
     data,
     auth: user && { uid: user.id, token: user.claims ?? getProvenClaims(user) },
   });

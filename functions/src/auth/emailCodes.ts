@@ -19,7 +19,7 @@ const codeRecordSchema = z.object({
   requestTimesMs: z.array(z.number()).default([]),
 });
 
-function getRecordRef(email: string) {
+export function getEmailCodeRef(email: string) {
   return collections.emailCodes.doc(hashText(email));
 }
 
@@ -28,7 +28,7 @@ export async function issueEmailCode(email: string): Promise<string> {
   const { digitCount, expiryMinutes } = EMAIL_CODE_POLICY;
   const code = String(randomInt(10 ** digitCount)).padStart(digitCount, '0');
   const salt = randomUUID();
-  const recordRef = getRecordRef(email);
+  const recordRef = getEmailCodeRef(email);
   await database.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(recordRef);
     const record = codeRecordSchema.parse(snapshot.data() ?? {});
@@ -51,7 +51,7 @@ export async function issueEmailCode(email: string): Promise<string> {
 /** Invalidates the code if it is correct, and refuses otherwise. */
 export async function consumeEmailCode(email: string, code: string): Promise<void> {
   const { maxFailedAttempts, lockoutMinutes } = EMAIL_CODE_POLICY;
-  const recordRef = getRecordRef(email);
+  const recordRef = getEmailCodeRef(email);
   // The reason is returned, not thrown, because throwing would roll back the attempt counter.
   const refusalReason = await database.runTransaction<RefusalReason | null>(async (transaction) => {
     const snapshot = await transaction.get(recordRef);

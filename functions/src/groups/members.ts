@@ -6,9 +6,7 @@ import { getMembershipRef, requireRole, runWithRole } from '../shared/access';
 import { createRefusal, defineCallable } from '../shared/callable';
 import { collections, parseOptionalDocument } from '../shared/database';
 import { fetchPage, filterByPrefix } from '../shared/pagination';
-import { queryMembers } from './membershipDocuments';
-
-const ENDED_MEMBERSHIP = { role: 'member', interests: [], leftAt: FieldValue.serverTimestamp() };
+import { ENDED_MEMBERSHIP, queryMembers } from './membershipDocuments';
 
 /** Returns the reference of a current membership other than the creator's. */
 async function requireTargetMember(transaction: Transaction, groupId: string, userId: string) {

@@ -5,6 +5,12 @@ import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { createRefusal } from '../shared/callable';
 import { collections, parseOptionalDocument } from '../shared/database';
 
+export const ENDED_MEMBERSHIP = {
+  role: 'member',
+  interests: [],
+  leftAt: FieldValue.serverTimestamp(),
+};
+
 export async function requireProfile(transaction: Transaction, userId: string): Promise<Profile> {
   const snapshot = await transaction.get(collections.users.doc(userId));
   const profile = parseOptionalDocument(profileSchema, snapshot);

@@ -21,7 +21,7 @@ export function changeMessage(
   });
 }
 
-/** Reduces a message to its placeholder and frees its pin. */
+/** Reduces a message to its placeholder, closes its report and frees its pin. */
 export function eraseMessage(transaction: Transaction, message: Message): void {
   changeMessage(transaction, message.id, {
     text: '',
@@ -34,6 +34,7 @@ export function eraseMessage(transaction: Transaction, message: Message): void {
     retaggedAt: null,
     deletedAt: FieldValue.serverTimestamp(),
   });
+  transaction.delete(collections.reports.doc(message.id));
   if (message.pinned) {
     transaction.update(collections.groups.doc(message.groupId), {
       pinCount: FieldValue.increment(-1),

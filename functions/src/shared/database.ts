@@ -32,6 +32,7 @@ export const collections = {
   paidPlans: database.collection('paidPlans'),
   rateLimits: database.collection('rateLimits'),
   readStates: database.collection('readStates'),
+  reports: database.collection('reports'),
   sentAlerts: database.collection('sentAlerts'),
   threadFollows: database.collection('threadFollows'),
   users: database.collection('users'),

@@ -1,6 +1,9 @@
 import { APP_SCHEME, findInviteCodeInUrl } from '@domain/invites';
 import { onRequest } from 'firebase-functions/https';
+import { DELETION_TIMEOUT_SECONDS } from '../auth/accountDeletion';
+import { smtpUrl } from '../auth/mailer';
 import { buildAndroidAssociation, buildAppleAssociation } from './appLinks';
+import { handleDeletionRequest } from './deletionPage';
 import { renderPage } from './layout';
 
 const SECURITY_HEADERS = {
@@ -19,18 +22,23 @@ function renderInvitePage(code: string): string {
   );
 }
 
-export const serveSite = onRequest((request, response) => {
-  response.set(SECURITY_HEADERS);
-  const inviteCode = findInviteCodeInUrl(request.path);
-  if (inviteCode !== null) {
-    response.send(renderInvitePage(inviteCode));
-  } else if (request.path === '/.well-known/apple-app-site-association') {
-    response.json(buildAppleAssociation());
-  } else if (request.path === '/.well-known/assetlinks.json') {
-    response.json(buildAndroidAssociation());
-  } else {
-    response
-      .status(404)
-      .send(renderPage('Page not found', '<p>Check that the link is complete.</p>'));
-  }
-});
+export const serveSite = onRequest(
+  { secrets: [smtpUrl], timeoutSeconds: DELETION_TIMEOUT_SECONDS },
+  async (request, response) => {
+    response.set(SECURITY_HEADERS);
+    const inviteCode = findInviteCodeInUrl(request.path);
+    if (inviteCode !== null) {
+      response.send(renderInvitePage(inviteCode));
+    } else if (request.path === '/.well-known/apple-app-site-association') {
+      response.json(buildAppleAssociation());
+    } else if (request.path === '/.well-known/assetlinks.json') {
+      response.json(buildAndroidAssociation());
+    } else if (request.path === '/delete-account') {
+      response.send(await handleDeletionRequest(request));
+    } else {
+      response
+        .status(404)
+        .send(renderPage('Page not found', '<p>Check that the link is complete.</p>'));
+    }
+  },
+);

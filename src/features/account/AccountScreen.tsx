@@ -1,7 +1,9 @@
 import { compact } from 'es-toolkit';
+import { openBrowserAsync } from 'expo-web-browser';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '@/features/profile';
 import { useStackNavigation } from '@/shared/navigation/routes';
+import { useServices } from '@/shared/services/ServicesContext';
 import { useUserSession } from '@/shared/session/UserSession';
 import {
   Avatar,
@@ -14,12 +16,14 @@ import {
   SectionHeading,
   ThemedText,
 } from '@/shared/ui';
+import { openLink } from '@/shared/utils/openLink';
 import { SignOutRow } from './ui/SignOutRow';
 
 export function AccountScreen() {
   const navigation = useStackNavigation();
   const { displayName, city, interests } = useProfile();
   const { email } = useUserSession();
+  const { settings } = useServices();
   return (
     <ScrollScreen isRoot title="Profile">
       <Panel kind="raised">
@@ -55,8 +59,37 @@ export function AccountScreen() {
         onPress={() => navigation.navigate('SetPassword')}
       />
 
+      <OptionRow
+        icon="ban-outline"
+        title="Blocked members"
+        onPress={() => navigation.navigate('BlockedMembers')}
+      />
+
+      <SectionHeading>About Tagora</SectionHeading>
+      <OptionRow
+        icon="document-text-outline"
+        title="Terms of use"
+        onPress={() => openBrowserAsync(settings.TERMS_URL)}
+      />
+      <OptionRow
+        icon="lock-closed-outline"
+        title="Privacy policy"
+        onPress={() => openBrowserAsync(settings.PRIVACY_URL)}
+      />
+      <OptionRow
+        icon="mail-outline"
+        title="Contact us"
+        onPress={() => openLink(settings.CONTACT_URL)}
+      />
+
       <SectionHeading>Account</SectionHeading>
       <SignOutRow />
+      <OptionRow
+        isDestructive
+        icon="trash-outline"
+        title="Delete account"
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
     </ScrollScreen>
   );
 }

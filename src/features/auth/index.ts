@@ -5,3 +5,4 @@ export { PasswordSignInScreen } from './PasswordSignInScreen';
 export { RequestCodeScreen } from './RequestCodeScreen';
 export { SetPasswordScreen } from './SetPasswordScreen';
 export { WelcomeScreen } from './WelcomeScreen';
+export { DeleteAccountScreen } from './DeleteAccountScreen';

@@ -6,6 +6,7 @@ export function PinnedMessagesScreen({ group }: GroupScreenProps<'PinnedMessages
   return (
     <ScreenFrame title="Pinned messages" subtitle={group.name}>
       <FeedView
+        isTopAligned
         group={group}
         feed={{ groupId: group.id, kind: 'pinned' }}
         emptyState={

@@ -22,6 +22,7 @@ export function TagFeedScreen({ route, group }: GroupScreenProps<'TagFeed'>) {
       }
     >
       <FeedView
+        isTopAligned
         group={group}
         feed={{ groupId, kind: 'tags', tags: [tag] }}
         emptyState={

@@ -1,3 +1,3 @@
 export { FeedView } from './ui/FeedView';
 export { PageEdge } from './ui/markers';
-export { MessageText } from './ui/MessageText';
+export { MessageExcerpt } from './ui/MessageExcerpt';

@@ -66,6 +66,12 @@ export function GroupSettingsScreen({ navigation, group }: GroupScreenProps<'Gro
             onPress={() => navigation.navigate('Whitelist', params)}
           />
           <OptionRow
+            icon="flag-outline"
+            title="Reports"
+            description="Messages that members flagged"
+            onPress={() => navigation.navigate('Reports', params)}
+          />
+          <OptionRow
             icon="create-outline"
             title="Edit group"
             description={

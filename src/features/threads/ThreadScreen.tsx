@@ -20,6 +20,7 @@ export function ThreadScreen({ route, group }: GroupScreenProps<'Thread'>) {
     >
       {parent && <ThreadParent message={parent} />}
       <FeedView
+        isTopAligned
         group={group}
         feed={{ groupId, kind: 'thread', parentId }}
         emptyState={

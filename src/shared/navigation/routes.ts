@@ -34,6 +34,7 @@ export type GroupStackParams = {
   InviteLinks: InGroup;
   Whitelist: InGroup;
   WhitelistImport: InGroup;
+  Reports: InGroup;
   Analytics: InGroup;
   GroupApps: InGroup;
   Events: InGroup;
@@ -51,6 +52,8 @@ export type StackParams = GroupStackParams & {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   EditProfile: undefined;
   SetPassword: undefined;
+  BlockedMembers: undefined;
+  DeleteAccount: undefined;
   CreateGroup: { parentGroupId: string } | undefined;
   EnterInvite: undefined;
   InvitePreview: { code: string };

@@ -10,6 +10,10 @@ const settingsSchema = z.object({
   FIREBASE_APP_ID: requiredText,
   FUNCTIONS_REGION: requiredText.default('us-central1'),
   SITE_URL: webUrl.transform((url) => url.replace(/\/+$/, '')),
+  TERMS_URL: webUrl,
+  PRIVACY_URL: webUrl,
+  CONTACT_URL: z.url({ protocol: /^(?:https|mailto)$/ }),
+  SENTRY_DSN: webUrl.optional(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

@@ -41,7 +41,7 @@ export function PagedList<Item>({
   const nextPageState = query.isFetchNextPageError ? (
     <ErrorState error={query.error} onRetry={fetchNextPage} />
   ) : (
-    <LoadingState />
+    query.fetchStatus !== 'idle' && <LoadingState />
   );
 
   return (
@@ -56,7 +56,7 @@ export function PagedList<Item>({
       {...LIST_KEYBOARD_PROPS}
       onEndReached={fetchNextPage}
       ListHeaderComponent={<View style={styles.padded}>{header}</View>}
-      ListFooterComponent={query.hasNextPage ? nextPageState : null}
+      ListFooterComponent={<View>{query.hasNextPage && nextPageState}</View>}
       style={styles.list}
       contentContainerStyle={styles.content}
     />

@@ -53,6 +53,7 @@ export function ScrollScreen({ children, footer, gap = 10, ...header }: Props & 
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + FIELD_ERROR_CLEARANCE}
         keyboardShouldPersistTaps="handled"
+        tabIndex={0}
         contentContainerStyle={styles.grow}
       >
         <View style={[styles.content, { gap }]}>{children}</View>

@@ -69,7 +69,7 @@ export function Sheet({ title, subtitle, onClose, children }: PropsWithChildren<
                 {title}
               </ThemedText>
               {subtitle !== undefined && (
-                <ThemedText variant="caption" color="muted" numberOfLines={2}>
+                <ThemedText variant="caption" color="muted" numberOfLines={3}>
                   {subtitle}
                 </ThemedText>
               )}

@@ -20,7 +20,7 @@ export function ExternalNavigation() {
   useEffect(
     () =>
       subscribeToGroupRemoval((groupId) => {
-        const { routes } = navigationRef.getRootState();
+        const routes = navigationRef.getRootState()?.routes ?? [];
         if (!routes.some((route) => getRouteGroupId(route) === groupId)) return;
         navigationRef.dispatch(StackActions.popToTop());
         showToast("You're no longer in that group");

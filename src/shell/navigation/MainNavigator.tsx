@@ -1,6 +1,6 @@
 import { AnalyticsScreen } from '@/features/analytics';
 import { GroupAppsScreen } from '@/features/apps';
-import { SetPasswordScreen } from '@/features/auth';
+import { DeleteAccountScreen, SetPasswordScreen } from '@/features/auth';
 import {
   GroupChatScreen,
   MessageContextScreen,
@@ -17,6 +17,7 @@ import {
   InviteLinksScreen,
   InvitePreviewScreen,
 } from '@/features/invites';
+import { BlockedMembersScreen, ReportsScreen } from '@/features/moderation';
 import { NotificationSettingsScreen } from '@/features/notifications';
 import { EditProfileScreen } from '@/features/profile';
 import { TagDirectoryScreen } from '@/features/tags';
@@ -46,6 +47,7 @@ const groupScreens = (
     <Stack.Screen name="InviteLinks" component={withJoinedGroup(InviteLinksScreen)} />
     <Stack.Screen name="Whitelist" component={withJoinedGroup(WhitelistScreen)} />
     <Stack.Screen name="WhitelistImport" component={withJoinedGroup(WhitelistImportScreen)} />
+    <Stack.Screen name="Reports" component={withJoinedGroup(ReportsScreen)} />
     <Stack.Screen name="Analytics" component={withJoinedGroup(AnalyticsScreen)} />
     <Stack.Screen name="GroupApps" component={withJoinedGroup(GroupAppsScreen)} />
     <Stack.Screen name="Events" component={withJoinedGroup(EventsScreen)} />
@@ -61,6 +63,8 @@ export function MainNavigator() {
       <Stack.Screen name="Tabs" component={BottomTabs} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="SetPassword" component={SetPasswordScreen} />
+      <Stack.Screen name="BlockedMembers" component={BlockedMembersScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="CreateGroup" component={CreateGroupScreen} />
       <Stack.Screen name="EnterInvite" component={EnterInviteScreen} />
       <Stack.Screen

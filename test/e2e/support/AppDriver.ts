@@ -96,6 +96,7 @@ export class AppDriver {
 
   async completeProfile(displayName) {
     await this.fillField('Name', displayName);
+    await this.getByRole('checkbox', 'I accept the terms of use').click();
     await this.tapButton('Continue');
   }
 
@@ -139,6 +140,13 @@ export class AppDriver {
 
   expectMessages(texts) {
     return expect.poll(() => this.readTexts()).toEqual(texts);
+  }
+
+  /** Waits for spinners to go and for sheets to finish sliding. */
+  async waitUntilSettled() {
+    await this.page.waitForTimeout(300);
+    await expect(this.page.locator('[role=progressbar]:visible')).toHaveCount(0);
+    await this.page.waitForTimeout(400);
   }
 
   async scrollBy(deltaY) {

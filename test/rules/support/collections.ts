@@ -29,6 +29,7 @@ const SERVER_COLLECTIONS = [
   'dailyStats',
   'devices',
   'sentAlerts',
+  'reports',
   'unknown',
 ];
 
@@ -100,6 +101,13 @@ export const COLLECTIONS = {
     filter: { userId: owner.id },
     change: { messageId: 'other' },
     allowed: { get: OWNER, list: OWNER, create: OWNER, delete: OWNER },
+  }),
+  blocks: ({ owner, member }) => ({
+    path: `blocks/${member.id}_${owner.id}`,
+    fields: { userId: owner.id, blockedId: member.id, blockedName: member.displayName },
+    filter: { userId: owner.id },
+    change: { blockedName: 'New Name' },
+    allowed: { get: OWNER, list: OWNER, create: OWNER, update: OWNER, delete: OWNER },
   }),
   gigs: (world) => ({
     path: `gigs/${world.gigId}`,

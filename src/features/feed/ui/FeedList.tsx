@@ -12,9 +12,15 @@ export interface FeedListProps extends FeedOptions {
   emptyState: ReactElement;
   /** Shown after the last message once the server has confirmed that it is the last. */
   endMarker?: ReactElement;
+  isTopAligned?: boolean;
 }
 
-export function FeedList({ emptyState, endMarker, ...options }: FeedListProps) {
+export function FeedList({
+  emptyState,
+  endMarker,
+  isTopAligned = false,
+  ...options
+}: FeedListProps) {
   const { timeline, state, rows, initialRowKey, lastQueuedAt, handleVisibleRows } =
     useFeed(options);
   const { range, rangeVersion, hasNewer, isSynced, pageStatus, error } = state;
@@ -51,6 +57,12 @@ export function FeedList({ emptyState, endMarker, ...options }: FeedListProps) {
     void timeline.loadPage(direction);
   }
 
+  function renderHeader() {
+    if (!hasOlder) return state.pageStartIds.length > 0 ? <FeedStart /> : null;
+    const status = isSynced ? pageStatus.older : 'loading';
+    return <PageEdge direction="older" status={status} onLoad={() => loadPage('older')} />;
+  }
+
   function renderFooter() {
     if (error !== null)
       return <PageEdge direction="newer" status="failed" onLoad={() => timeline.retryRequests()} />;
@@ -68,18 +80,9 @@ export function FeedList({ emptyState, endMarker, ...options }: FeedListProps) {
         ref={listRef}
         rows={rows}
         hasNewer={hasNewer}
+        isTopAligned={isTopAligned}
         initialRowKey={initialRowKey}
-        header={
-          hasOlder ? (
-            <PageEdge
-              direction="older"
-              status={isSynced ? pageStatus.older : 'loading'}
-              onLoad={() => loadPage('older')}
-            />
-          ) : (
-            <FeedStart />
-          )
-        }
+        header={renderHeader()}
         footer={renderFooter()}
         onEdgeReached={loadPage}
         onVisibleRowsChange={(visibleRows, isLastRowVisible) => {

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { getFeedKey, type Feed } from '@domain/feed';
 import { getThreadId } from '@domain/message';
 import { useChannels, type JoinedGroup } from '@/features/groups';
+import { ReportSheet } from '@/features/moderation';
 import { TagSheet } from '@/features/tags';
 import { getContextParams, useStackNavigation } from '@/shared/navigation/routes';
 import type { MessageRowData } from '../model/feedRows';
@@ -11,7 +12,8 @@ import { FeedList, type FeedListProps } from './FeedList';
 import { MessageMenu } from './MessageMenu';
 import { RetagSheet } from './RetagSheet';
 
-type OpenSheet = { kind: 'menu' | 'retag'; row: MessageRowData } | { kind: 'tag'; tag: string };
+type OpenSheet =
+  { kind: 'menu' | 'retag' | 'report'; row: MessageRowData } | { kind: 'tag'; tag: string };
 
 function getChannelLabel({ kind }: Feed, channelCount: number) {
   if (kind === 'tags' || kind === 'pinned') return 'contextLink';
@@ -49,11 +51,14 @@ export function FeedView({ group, ...list }: FeedListProps & { group: JoinedGrou
         <MessageMenu
           group={group}
           row={sheet.row}
-          onRetag={() => setSheet({ kind: 'retag', row: sheet.row })}
+          onOpenSheet={(kind) => setSheet({ kind, row: sheet.row })}
           onClose={closeSheet}
         />
       )}
       {sheet?.kind === 'retag' && <RetagSheet message={sheet.row.message} onClose={closeSheet} />}
+      {sheet?.kind === 'report' && (
+        <ReportSheet messageId={sheet.row.message.id} onClose={closeSheet} />
+      )}
       {sheet?.kind === 'tag' && <TagSheet group={group} tag={sheet.tag} onClose={closeSheet} />}
     </RowContext>
   );

@@ -1,9 +1,10 @@
 import { Pressable } from 'react-native';
-import { DELETED_MESSAGE_TEXT, formatPreview } from '@domain/message';
+import { usePreview } from '@/features/moderation';
 import { createStyleHook, RADII } from '@/shared/theme';
 import { Icon, Row, ThemedText } from '@/shared/ui';
 import type { MessageRowData } from '../model/feedRows';
 import { useRowContext } from '../model/rowContext';
+import { usePlaceholderText } from './MessageExcerpt';
 import { MessageText } from './MessageText';
 import { RowLink } from './RowLink';
 
@@ -11,12 +12,14 @@ export function MessageBody({ row, isOwn }: { row: MessageRowData; isOwn: boolea
   const styles = useStyles();
   const { isThread, openMenu, openTag, openThread } = useRowContext();
   const { message, parent } = row;
+  const placeholderText = usePlaceholderText(message);
+  const parentPreview = usePreview(parent);
   const shape = [styles.bubble, isOwn ? styles.ownCorner : styles.otherCorner];
 
-  if (message.deletedAt !== null) {
+  if (placeholderText !== null) {
     return (
       <ThemedText color="muted" style={[shape, styles.placeholder]}>
-        {DELETED_MESSAGE_TEXT}
+        {placeholderText}
       </ThemedText>
     );
   }
@@ -43,7 +46,7 @@ export function MessageBody({ row, isOwn }: { row: MessageRowData; isOwn: boolea
       {message.parentId !== null && !isThread && (
         <RowLink
           icon="return-down-forward"
-          label={parent ? formatPreview(parent) : 'Replied in a thread'}
+          label={parentPreview ?? 'Replied in a thread'}
           color={isOnFill ? 'onFill' : 'muted'}
           onPress={() => openThread(message)}
         />
@@ -70,7 +73,7 @@ const useStyles = createStyleHook((palette) => ({
   ownCorner: { borderBottomRightRadius: 4 },
   otherCorner: { borderBottomLeftRadius: 4 },
   own: { backgroundColor: palette.accentFill },
-  pinned: { backgroundColor: palette.amberTint },
+  pinned: { backgroundColor: palette.pinnedFill },
   pinLabel: { marginBottom: 4 },
   placeholder: {
     fontStyle: 'italic',

@@ -20,6 +20,8 @@ interface Props {
   ref: Ref<MessageListHandle>;
   rows: FeedRow[];
   hasNewer: boolean;
+  /** Whether rows that do not fill the list rest at its top instead of its bottom. */
+  isTopAligned: boolean;
   /** Read on mount. Null opens at the end. */
   initialRowKey: string | null;
   header: ReactElement | null;
@@ -37,6 +39,7 @@ export function MessageList({
   ref,
   rows,
   hasNewer,
+  isTopAligned,
   initialRowKey,
   header,
   footer,
@@ -66,7 +69,7 @@ export function MessageList({
       renderItem={renderRow}
       recycleItems
       estimatedItemSize={72}
-      alignItemsAtEnd
+      alignItemsAtEnd={!isTopAligned}
       initialScrollAtEnd={initialIndex === -1}
       initialScrollIndex={
         initialIndex === -1 ? undefined : { index: initialIndex, viewOffset: INITIAL_ROW_OFFSET }

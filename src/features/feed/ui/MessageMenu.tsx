@@ -1,8 +1,9 @@
 import { stripMentionMarks } from '@domain/mentions';
 import { isGroupAdmin, type JoinedGroup } from '@/features/groups';
+import { useBlockConfirmation, useDeleteConfirmation } from '@/features/moderation';
 import { callFunction } from '@/shared/api/callables';
 import { useAction } from '@/shared/hooks/useAction';
-import { ActionSheet, requestConfirmation } from '@/shared/ui';
+import { ActionSheet } from '@/shared/ui';
 import { copyText } from '@/shared/utils/clipboard';
 import type { MessageRowData } from '../model/feedRows';
 import { useRowContext } from '../model/rowContext';
@@ -10,53 +11,50 @@ import { useRowContext } from '../model/rowContext';
 interface Props {
   group: JoinedGroup;
   row: MessageRowData;
-  onRetag: () => void;
+  onOpenSheet: (kind: 'retag' | 'report') => void;
   onClose: () => void;
 }
 
-export function MessageMenu({ group, row: { message, job }, onRetag, onClose }: Props) {
+export function MessageMenu({ group, row: { message, job }, onOpenSheet, onClose }: Props) {
   const { userId, isThread, openThread } = useRowContext();
   const isSent = job === undefined || job.status === 'sent';
-  const canEdit = isSent && (message.authorId === userId || isGroupAdmin(group));
+  const isOwn = message.authorId === userId;
+  const canEdit = isSent && (isOwn || isGroupAdmin(group));
+  const canPin = isSent && isGroupAdmin(group);
+  const canReply = isSent && !isThread;
   const togglePin = useAction(() =>
     callFunction('pinMessage', { messageId: message.id, pinned: !message.pinned }),
   );
-  const deleteMessage = useAction(() => callFunction('deleteMessage', { messageId: message.id }));
-
-  function confirmDeletion() {
-    requestConfirmation({
-      title: 'Delete this message?',
-      text: 'Everyone will see “Message deleted” in its place.',
-      confirmLabel: 'Delete message',
-      isDestructive: true,
-      onConfirm: deleteMessage.run,
-    });
-  }
-
+  const confirmDeletion = useDeleteConfirmation(message.id);
+  const confirmBlock = useBlockConfirmation(message);
   return (
     <ActionSheet
       title={message.authorName}
       subtitle={message.text}
       onClose={onClose}
       actions={[
-        isSent &&
-          !isThread && {
-            icon: 'return-down-forward',
-            label: 'Reply in thread',
-            onPress: () => openThread(message),
-          },
+        canReply && {
+          icon: 'return-down-forward',
+          label: 'Reply in thread',
+          onPress: () => openThread(message),
+        },
         {
           icon: 'copy-outline',
           label: 'Copy text',
           onPress: () => copyText(stripMentionMarks(message.text)),
         },
-        canEdit && { icon: 'pricetags-outline', label: 'Edit tags', onPress: onRetag },
-        isSent &&
-          isGroupAdmin(group) && {
-            icon: 'pin-outline',
-            label: message.pinned ? 'Unpin' : 'Pin',
-            onPress: togglePin.run,
-          },
+        canEdit && {
+          icon: 'pricetags-outline',
+          label: 'Edit tags',
+          onPress: () => onOpenSheet('retag'),
+        },
+        canPin && {
+          icon: 'pin-outline',
+          label: message.pinned ? 'Unpin' : 'Pin',
+          onPress: togglePin.run,
+        },
+        !isOwn && { icon: 'flag-outline', label: 'Report', onPress: () => onOpenSheet('report') },
+        !isOwn && { icon: 'ban-outline', label: 'Block this member', onPress: confirmBlock },
         canEdit && {
           icon: 'trash-outline',
           label: 'Delete',

@@ -1,9 +1,9 @@
-import { openURL } from 'expo-linking';
 import { Text } from 'react-native';
 import { getAddedTags, type Message } from '@domain/message';
 import { useProfile } from '@/features/profile';
 import { createStyleHook, RADII, TOUCH_TARGET } from '@/shared/theme';
-import { Row, showToast, ThemedText, Touchable } from '@/shared/ui';
+import { Row, ThemedText, Touchable } from '@/shared/ui';
+import { openLink } from '@/shared/utils/openLink';
 import { splitIntoSegments } from '../model/textSegments';
 
 interface Props {
@@ -14,10 +14,6 @@ interface Props {
   /** Without it nothing is tappable, for text that lies inside a button. */
   onTagPress?: (tag: string) => void;
   onLongPress?: () => void;
-}
-
-function openLink(url: string): void {
-  openURL(url).catch(() => showToast("Couldn't open that link"));
 }
 
 /** A message's text with its tags, mentions and links, then the tags added by retagging. */

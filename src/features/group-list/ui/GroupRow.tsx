@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
-import { formatPreview } from '@domain/message';
 import type { JoinedGroup } from '@/features/groups';
 import { useOutgoingMessages } from '@/features/messages';
+import { usePreview } from '@/features/moderation';
 import { useGroupUnread } from '@/features/unread';
 import { useStackNavigation } from '@/shared/navigation/routes';
 import { createStyleHook, GUTTER } from '@/shared/theme';
@@ -25,9 +25,8 @@ export function GroupRow({ group }: { group: JoinedGroup }) {
   const hasFailedSend = useOutgoingMessages().some(
     ({ job }) => job.status === 'failed' && job.input.groupId === group.id,
   );
-  const preview = lastMessage
-    ? formatPreview(lastMessage, group.membership.userId)
-    : 'No messages yet';
+  const preview =
+    usePreview(lastMessage) ?? (lastMessage === null ? 'No messages yet' : 'Loading…');
   const spokenLabel = compact([
     group.name,
     relevantCount > 0 && `${formatUnreadCount(relevantCount)} relevant`,

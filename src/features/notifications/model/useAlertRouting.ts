@@ -6,7 +6,11 @@ import { getRouteGroupId, navigationRef, type StackParams } from '@/shared/navig
 import { useServices } from '@/shared/services/ServicesContext';
 import { showToast } from '@/shared/ui';
 
-const CHAT_ROUTES: (keyof StackParams)[] = ['GroupChat', 'MessageContext', 'Thread'];
+const CHAT_ROUTES: string[] = [
+  'GroupChat',
+  'MessageContext',
+  'Thread',
+] satisfies (keyof StackParams)[];
 
 function parseAlert(payload: unknown): AlertData | null {
   const { data } = alertDataSchema.safeParse(payload);
@@ -21,7 +25,7 @@ export function useAlertRouting(): void {
       push.handleAlerts({
         decideLevel(payload) {
           const alert = parseAlert(payload);
-          const route = navigationRef.getRootState().routes.at(-1);
+          const route = navigationRef.getCurrentRoute();
           const openGroupId =
             route && CHAT_ROUTES.includes(route.name) ? getRouteGroupId(route) : null;
           return !alert || alert.groupId === openGroupId ? 'none' : alert.level;

@@ -26,7 +26,7 @@ export function ProfileFields({ control }: Pick<ReturnType<typeof useProfileForm
       />
       <TagListField
         label="Interests"
-        placeholder="design, hiring, meetups"
+        placeholder="Separate them with commas"
         hint="Optional. The Relevant tab shows messages with these tags. Only you can see them."
         limit={TAG_LIST_LIMITS.interests}
         value={field.value}

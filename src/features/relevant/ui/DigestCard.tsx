@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { Message } from '@domain/message';
 import { formatCount } from '@domain/text';
-import { MessageText } from '@/features/feed';
+import { MessageExcerpt } from '@/features/feed';
 import { useJoinedGroup } from '@/features/groups';
 import { getContextParams, useStackNavigation } from '@/shared/navigation/routes';
 import { GUTTER } from '@/shared/theme';
@@ -30,7 +30,7 @@ export function DigestCard({ message, isNew }: { message: Message; isNew: boolea
           </ThemedText>
         </Row>
         <View>
-          <MessageText message={message} numberOfLines={6} />
+          <MessageExcerpt message={message} numberOfLines={6} />
         </View>
         <Row gap={6} style={styles.footer}>
           <Icon name="person-outline" size={14} color="muted" />

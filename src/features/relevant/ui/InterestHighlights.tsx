@@ -1,10 +1,38 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { formatPreview, type Message } from '@domain/message';
+import type { Message } from '@domain/message';
+import { usePreview } from '@/features/moderation';
 import { GUTTER } from '@/shared/theme';
 import { Panel, Pill, Row, ThemedText } from '@/shared/ui';
 
 const CARD_WIDTH = 160;
 const CARD_GAP = 12;
+
+interface CardProps {
+  tag: string;
+  countLabel: string;
+  newest: Message;
+  onPress: () => void;
+}
+
+function HighlightCard({ tag, countLabel, newest, onPress }: CardProps) {
+  const preview = usePreview(newest);
+  return (
+    <Panel
+      kind="raised"
+      aria-label={`#${tag}, ${countLabel}`}
+      style={styles.card}
+      onPress={onPress}
+    >
+      <Row>
+        <Pill hue="orange" icon="sparkles" label={countLabel} />
+      </Row>
+      <ThemedText variant="title" numberOfLines={1}>{`#${tag}`}</ThemedText>
+      <ThemedText variant="caption" color="muted" numberOfLines={2}>
+        {preview}
+      </ThemedText>
+    </Panel>
+  );
+}
 
 interface Props {
   interests: string[];
@@ -32,26 +60,15 @@ export function InterestHighlights({ interests, newMessages, isPartial, onSelect
       decelerationRate="fast"
       contentContainerStyle={styles.cards}
     >
-      {highlights.map(({ tag, count, newest }) => {
-        const countLabel = `${count}${isPartial ? '+' : ''} new`;
-        return (
-          <Panel
-            key={tag}
-            kind="raised"
-            aria-label={`#${tag}, ${countLabel}`}
-            style={styles.card}
-            onPress={() => onSelect(tag)}
-          >
-            <Row>
-              <Pill hue="orange" icon="sparkles" label={countLabel} />
-            </Row>
-            <ThemedText variant="title" numberOfLines={1}>{`#${tag}`}</ThemedText>
-            <ThemedText variant="caption" color="muted" numberOfLines={2}>
-              {formatPreview(newest)}
-            </ThemedText>
-          </Panel>
-        );
-      })}
+      {highlights.map(({ tag, count, newest }) => (
+        <HighlightCard
+          key={tag}
+          tag={tag}
+          countLabel={`${count}${isPartial ? '+' : ''} new`}
+          newest={newest}
+          onPress={() => onSelect(tag)}
+        />
+      ))}
     </ScrollView>
   );
 }

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { DELETED_MESSAGE_TEXT, type Message } from '@domain/message';
-import { MessageText } from '@/features/feed';
+import type { Message } from '@domain/message';
+import { MessageExcerpt } from '@/features/feed';
 import { getContextParams, useStackNavigation } from '@/shared/navigation/routes';
 import { GUTTER } from '@/shared/theme';
 import { Avatar, Column, Icon, Panel, Row, ThemedText } from '@/shared/ui';
@@ -26,11 +26,7 @@ export function ThreadParent({ message }: { message: Message }) {
         </Column>
         <Icon name="chevron-forward" color="hint" />
       </Row>
-      {message.deletedAt === null ? (
-        <MessageText message={message} numberOfLines={4} />
-      ) : (
-        <ThemedText color="muted">{DELETED_MESSAGE_TEXT}</ThemedText>
-      )}
+      <MessageExcerpt message={message} numberOfLines={4} />
     </Panel>
   );
 }

@@ -3,7 +3,8 @@ import { messageSchema } from '@domain/message';
 import { createCursors, readCursorsSchema } from '@domain/unread';
 
 export const groupUnreadSchema = z.object({
-  lastMessage: messageSchema.nullable(),
+  /** Undefined until the server has answered, and null in a group without messages. */
+  lastMessage: messageSchema.nullish(),
   cursors: readCursorsSchema,
   allCount: z.int(),
   relevantCount: z.int(),
@@ -14,7 +15,6 @@ export type GroupUnread = z.infer<typeof groupUnreadSchema>;
 
 export function createGroupUnread(joinedAt: number): GroupUnread {
   return {
-    lastMessage: null,
     cursors: createCursors(joinedAt),
     allCount: 0,
     relevantCount: 0,

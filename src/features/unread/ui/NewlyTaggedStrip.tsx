@@ -1,5 +1,5 @@
 import { useShallow } from 'zustand/react/shallow';
-import { formatPreview } from '@domain/message';
+import { usePreview } from '@/features/moderation';
 import { getContextParams, useStackNavigation } from '@/shared/navigation/routes';
 import { ContextStrip } from '@/shared/ui';
 import { getNewlyTagged } from '../model/groupUnread';
@@ -17,12 +17,13 @@ export function NewlyTaggedStrip({ groupId }: { groupId?: string }) {
     ),
   );
   const [firstMessage] = messages;
-  if (!firstMessage) return null;
+  const preview = usePreview(firstMessage);
+  if (!firstMessage || preview === null) return null;
   return (
     <ContextStrip
       icon="pricetag"
       label={messages.length === 1 ? 'Newly tagged' : `${messages.length} newly tagged`}
-      text={formatPreview(firstMessage)}
+      text={preview}
       onPress={() => navigation.push('MessageContext', getContextParams(firstMessage))}
       onDismiss={() => messages.forEach(dismissRetag)}
     />
