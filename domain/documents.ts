@@ -9,7 +9,7 @@ interface TimestampParts {
 }
 
 /** The part of a document snapshot that the client and server SDKs have in common. */
-export interface StoredDocument {
+interface StoredDocument {
   id: string;
   data(): Record<string, unknown> | undefined;
 }

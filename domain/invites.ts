@@ -17,7 +17,7 @@ export const inviteLinkSchema = z.object({
 });
 export type InviteLink = z.infer<typeof inviteLinkSchema>;
 
-export type InviteStatus = 'active' | 'revoked' | 'expired' | 'exhausted';
+type InviteStatus = 'active' | 'revoked' | 'expired' | 'exhausted';
 
 export function getInviteStatus(link: InviteLink, now: number): InviteStatus {
   if (link.revoked) return 'revoked';

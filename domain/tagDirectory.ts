@@ -59,7 +59,7 @@ export function suggestTags(text: string, stemIndex: Map<string, string>): strin
   return [...suggestions];
 }
 
-export interface NearMiss extends GroupTag {
+interface NearMiss extends GroupTag {
   interest: string;
 }
 

@@ -13,7 +13,7 @@ const ERROR_DESCRIPTIONS: Record<TagWordError, string> = {
   tooLong: `is longer than ${LIMITS.tagWord.max} characters`,
 };
 
-export interface TagListResult {
+interface TagListResult {
   tags: string[];
   /** User-facing text for the first entry that was refused. */
   error: string | null;

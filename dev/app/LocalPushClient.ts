@@ -33,7 +33,7 @@ const payloadSchema = z.union([
 ]);
 const inboxSchema = z.array(z.object({ payload: payloadSchema }));
 
-export interface ShownAlert {
+interface ShownAlert {
   title: string;
   body: string;
   isLoud: boolean;

@@ -3,7 +3,7 @@ import { collections } from '../../functions/src/shared/database';
 import { seedAccount, type FixtureUser } from '../fixtures/accounts';
 import { seedGroup, seedInviteLink, seedMembers, type FixtureGroup } from '../fixtures/groups';
 import { seedMessages } from '../fixtures/messages';
-import { runWithoutTriggers } from '../fixtures/writes';
+import { setTriggersEnabled } from '../fixtures/writes';
 import { seedActivity, seedEvent, seedGigs, seedMicroApps } from './apps';
 import { COMMUNITY_CONVERSATIONS, INSTITUTE_CONVERSATIONS } from './conversations';
 import { buildHistory, getDateDaysAgo } from './history';
@@ -77,16 +77,16 @@ export async function loadSampleData(): Promise<void> {
   const sampleInvite = await collections.inviteLinks.doc(SAMPLE_INVITE_CODE).get();
   if (sampleInvite.exists) return;
   faker.seed(7);
-  await runWithoutTriggers(async () => {
-    const logins = {
-      creator: await seedAccount(SAMPLE_LOGINS.creator),
-      member: await seedAccount(SAMPLE_LOGINS.member),
-    };
-    await seedAccount(SAMPLE_LOGINS.newcomer);
-    const community = await seedCommunity(logins);
-    await seedInstitute(logins);
-    await seedEvent(logins.creator, logins.member);
-    await seedMicroApps();
-    await seedInviteLink(community, { code: SAMPLE_INVITE_CODE });
-  });
+  await setTriggersEnabled(false);
+  const logins = {
+    creator: await seedAccount(SAMPLE_LOGINS.creator),
+    member: await seedAccount(SAMPLE_LOGINS.member),
+  };
+  await seedAccount(SAMPLE_LOGINS.newcomer);
+  const community = await seedCommunity(logins);
+  await seedInstitute(logins);
+  await seedEvent(logins.creator, logins.member);
+  await seedMicroApps();
+  await seedInviteLink(community, { code: SAMPLE_INVITE_CODE });
+  await setTriggersEnabled(true);
 }

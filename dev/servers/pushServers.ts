@@ -30,7 +30,7 @@ const APNS_RESPONSES = {
   unavailable: [503, { reason: 'ServiceUnavailable' }],
 } as const;
 
-export interface CaughtPush {
+interface CaughtPush {
   /** The device token. */
   recipient: string;
   service: 'FCM' | 'APNs';

@@ -113,7 +113,7 @@ for (const { width, colorScheme, loadContent } of TOURS) {
           .toEqual([]);
       });
 
-      await tour.visitSignIn(newcomer.email);
+      await tour.visitSignIn(`new.${newcomer.email}`);
       await app.signInWithPassword(creator.email);
       await expect(app.getByText(group.name)).toBeVisible();
       await tour.visitTabs();

@@ -4,7 +4,9 @@ import { getFunctionSettings } from '../../dev/tooling/stageProject';
 import { NodeXmlHttpRequest } from './NodeXmlHttpRequest';
 import { ISOLATED_PROJECT_ID } from './projects';
 
-Object.assign(globalThis, { XMLHttpRequest: NodeXmlHttpRequest });
+// The SDK ends a listen session with a beacon. Without it the emulator keeps the session forever.
+const navigator = { sendBeacon: (url) => Boolean(fetch(url, { method: 'POST' }).catch(() => {})) };
+Object.assign(globalThis, { navigator, XMLHttpRequest: NodeXmlHttpRequest });
 
 const { parameters, secrets } = getFunctionSettings(TEST_ENVIRONMENT);
 Object.assign(process.env, parameters, secrets);

@@ -94,3 +94,16 @@ test('a merge of unevenly busy groups is always a gapless prefix of their messag
   } while (merge.store.getState().hasOlder);
   expect(merge.store.getState().messages).toHaveLength(60);
 });
+
+test('after missing changes, a row that has just left the head is not kept stale', async () => {
+  addMessages(range(10).map(String));
+  await visitFeed({ kind: 'all' });
+  phone.setOnline(false);
+  // The change to the head's oldest row is pushed out of the change window by five others.
+  for (const index of [5, 0, 1, 2, 3, 4])
+    phone.server.changeMessage(index, { text: '', deletedAt: 1 });
+  phone.server.addMessage(buildMessage({ id: 'newest', createdAt: ++phone.server.clock }));
+  phone.setOnline(true);
+  await jest.runAllTimersAsync();
+  expect(getShownTexts()).not.toContain('5');
+});

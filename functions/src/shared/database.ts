@@ -11,8 +11,7 @@ import {
 } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 
-export const adminApp = initializeApp();
-export const database = getFirestore(adminApp);
+export const database = getFirestore(initializeApp());
 
 export const collections = {
   blocks: database.collection('blocks'),

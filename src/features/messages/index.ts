@@ -12,4 +12,4 @@ export { hasOlderMessages, reachesBackTo } from './model/messageRange';
 export type { MessagingClient } from './model/MessagingClient';
 export type { SendJob } from './model/SendQueue';
 export { startMessaging } from './model/startMessaging';
-export type { Anchor, PageStatus, TimelineState } from './model/timelineState';
+export type { Anchor, PageStatus } from './model/timelineState';

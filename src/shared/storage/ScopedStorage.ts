@@ -3,12 +3,9 @@ import { attempt } from 'es-toolkit';
 import type { z } from 'zod';
 
 /** Raise the version only together with a migration of the entries stored under the old one. */
-export const STORAGE_PREFIX = 'tagora:v1:';
+const STORAGE_PREFIX = 'tagora:v1:';
 
-export type KeyValueStore = Pick<
-  AsyncStorageStatic,
-  'getItem' | 'setItem' | 'getAllKeys' | 'multiRemove'
->;
+type KeyValueStore = Pick<AsyncStorageStatic, 'getItem' | 'setItem' | 'getAllKeys' | 'multiRemove'>;
 
 /** JSON entries under one key prefix. */
 export class ScopedStorage {

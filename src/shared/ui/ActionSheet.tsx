@@ -6,7 +6,7 @@ import { Sheet, type SheetProps } from './Sheet';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
 
-export interface SheetAction {
+interface SheetAction {
   icon: IconName;
   label: string;
   onPress: () => unknown;

@@ -1,5 +1,5 @@
 import { sum } from 'es-toolkit';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
 import { RADII, usePalette, type Hue } from '../theme';
 
 const HUES: Hue[] = ['orange', 'green', 'amber', 'blue'];
@@ -9,6 +9,7 @@ interface Props {
   size: number;
   /** White on orange, for groups and the user. Other people get a stable tint from their name. */
   isFilled?: boolean;
+  style?: ViewStyle;
 }
 
 function getHue(name: string): Hue {
@@ -16,14 +17,17 @@ function getHue(name: string): Hue {
   return HUES[checksum % HUES.length] ?? 'orange';
 }
 
-export function Avatar({ name, size, isFilled }: Props) {
+export function Avatar({ name, size, isFilled, style }: Props) {
   const palette = usePalette();
   const hue = getHue(name);
   const [initial = '?'] = name;
   const backgroundColor = isFilled ? palette.accentFill : palette[`${hue}Tint`];
   const color = isFilled ? palette.onFill : palette[hue];
   return (
-    <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor }]}>
+    <View
+      aria-hidden
+      style={[styles.circle, { width: size, height: size, backgroundColor }, style]}
+    >
       <Text allowFontScaling={false} style={[styles.initial, { color, fontSize: size * 0.4 }]}>
         {initial.toUpperCase()}
       </Text>

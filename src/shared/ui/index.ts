@@ -1,5 +1,5 @@
 export { ActionButton } from './ActionButton';
-export { ActionSheet, type SheetAction } from './ActionSheet';
+export { ActionSheet } from './ActionSheet';
 export { Avatar } from './Avatar';
 export { formatUnreadCount, Pill, UnreadCount } from './badges';
 export { Logo, Wordmark } from './brand';
@@ -19,7 +19,7 @@ export { SearchField } from './SearchField';
 export { Sheet } from './Sheet';
 export { SheetInput } from './SheetInput';
 export { EmptyState, ErrorState, LoadingState, QueryFallback, Spinner } from './states';
-export { EMAIL_INPUT_PROPS, FieldError, FormError, FormField, TextField } from './TextField';
+export { EMAIL_INPUT_PROPS, FieldError, FormError, FormField } from './TextField';
 export { TagListField } from './TagListField';
 export { ThemedText } from './ThemedText';
 export { showToast, ToastHost } from './ToastHost';

@@ -56,12 +56,22 @@ export class AppDriver {
     await this.page.goto('/');
   }
 
-  /** Ends the listeners first. The emulator would keep re-running them on every later write. */
+  async restartApp() {
+    await this.endListeners();
+    await this.page.evaluate(() => sessionStorage.clear());
+    await this.page.reload();
+  }
+
   async closeApp() {
     await this.page.unrouteAll({ behavior: 'ignoreErrors' });
+    await this.endListeners();
+    await this.page.context().close();
+  }
+
+  /** The emulator keeps re-running an abandoned page's listeners on every later write. */
+  private async endListeners() {
     await this.reportConnectivity(true);
     await this.page.waitForTimeout(200);
-    await this.page.context().close();
   }
 
   /** The app's own files stay available, as they do on a phone. */

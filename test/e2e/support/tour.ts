@@ -15,6 +15,10 @@ export class Tour {
       await this.visitScreen('Send code');
     });
     await this.visitScreen('Sign in with a password');
+    await app.signInWithCode(email);
+    await expect(app.getByText('Set up your profile')).toBeVisible();
+    await this.inspect('profile-setup');
+    await app.tapButton('Sign out');
   }
 
   async visitTabs() {

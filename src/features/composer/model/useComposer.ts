@@ -1,21 +1,17 @@
 import { useState } from 'react';
-import { markMentions, type Mention } from '@domain/mentions';
 import { validateMessageLimits, type MessageInput } from '@domain/message';
 import { useMessaging } from '@/features/messages';
-import { showToast } from '@/shared/ui';
-import { reportError } from '@/shared/utils/reportError';
-import { EMPTY_DRAFT, getDraft, getDraftKey, saveDraft, useDraft } from './draftStore';
+import {
+  insertIntoDraft,
+  prepareContent,
+  queueDraft,
+  type Destination,
+  type Insertion,
+} from './composerCommands';
+import { getDraft, getDraftKey, saveDraft, useDraft } from './draftStore';
 import { findEditEnd } from './findEditEnd';
 
-/** Replaces the draft's text from `start` to `end` with `word`. */
-export interface Insertion {
-  word: string;
-  start: number;
-  end: number;
-  mention?: Mention;
-}
-
-export interface ComposerOptions extends Pick<MessageInput, 'groupId' | 'channelId' | 'parentId'> {
+export interface ComposerOptions extends Destination {
   onQueued?: (input: MessageInput) => void;
 }
 
@@ -27,52 +23,41 @@ export function useComposer({ groupId, channelId, parentId, onQueued }: Composer
   // Set only after an insertion: a permanently controlled selection breaks typing on Android.
   const [forcedSelection, setForcedSelection] = useState<{ start: number; end: number }>();
 
-  const { text: messageText, userIds: mentions } = markMentions(draft.text.trim(), draft.mentions);
-  const limitError = validateMessageLimits(messageText, mentions);
+  function moveCursor(index: number) {
+    setCursorIndex(index);
+    setForcedSelection(undefined);
+  }
 
-  function insertWord({ word, start, end, mention }: Insertion) {
-    const textBeforeCursor = `${draft.text.slice(0, start)}${word} `;
-    saveDraft(draftKey, {
-      text: textBeforeCursor + draft.text.slice(end).replace(/^ /, ''),
-      mentions: mention ? [mention, ...draft.mentions] : draft.mentions,
-    });
-    setCursorIndex(textBeforeCursor.length);
-    setForcedSelection({ start: textBeforeCursor.length, end: textBeforeCursor.length });
+  function changeText(text: string) {
+    const previousDraft = getDraft(draftKey);
+    saveDraft(draftKey, { ...previousDraft, text });
+    // The selection event comes separately, and after a paste it may not come at all.
+    moveCursor(findEditEnd(previousDraft.text, text));
+  }
+
+  function insertWord(insertion: Insertion) {
+    const index = insertIntoDraft(draftKey, insertion);
+    setCursorIndex(index);
+    setForcedSelection({ start: index, end: index });
   }
 
   async function sendDraft() {
-    // A second tap can arrive before the cleared draft has rendered.
-    if (getDraft(draftKey) !== draft) return;
-    const input = { groupId, channelId, parentId, text: messageText, mentions };
-    saveDraft(draftKey, EMPTY_DRAFT);
-    try {
-      await messaging.sendMessage(input);
-    } catch (error) {
-      saveDraft(draftKey, { ...draft, text: draft.text + getDraft(draftKey).text });
-      showToast("Couldn't save your message. Free some storage and send it again.");
-      return reportError(error);
-    }
-    onQueued?.(input);
+    const input = await queueDraft(messaging, { groupId, channelId, parentId });
+    if (input) onQueued?.(input);
   }
 
+  const content = prepareContent(draft);
+  const limitError = validateMessageLimits(content.text, content.mentions);
   return {
     draft,
     cursorIndex,
     forcedSelection,
     limitError,
-    messageLength: messageText.length,
-    canSend: messageText.trim() !== '' && limitError === null,
+    messageLength: content.text.length,
+    canSend: content.text !== '' && limitError === null,
+    moveCursor,
+    changeText,
     insertWord,
     sendDraft,
-    changeText(text: string) {
-      saveDraft(draftKey, { ...draft, text });
-      // The selection event comes separately, and after a paste it may not come at all.
-      setCursorIndex(findEditEnd(draft.text, text));
-      setForcedSelection(undefined);
-    },
-    moveCursor(index: number) {
-      setCursorIndex(index);
-      setForcedSelection(undefined);
-    },
   };
 }

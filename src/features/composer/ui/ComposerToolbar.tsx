@@ -1,34 +1,40 @@
 import { useMemo, type ReactNode } from 'react';
 import { LIMITS } from '@domain/limits';
+import type { MentionSearch } from '@domain/mentions';
 import { buildStemIndex, suggestTags } from '@domain/tagDirectory';
-import { parseTags } from '@domain/tags';
+import { parseTags, type HashWord } from '@domain/tags';
 import { useTagDirectory } from '@/features/tags';
 import { Chip, ChipRow } from '@/shared/ui';
-import type { Draft } from '../model/draftStore';
+import type { Insertion } from '../model/composerCommands';
 import { findTagCompletions, useMentionCompletions } from '../model/useCompletions';
-import type { Insertion } from '../model/useComposer';
-import { TagReach } from './TagReach';
+import { ReachPill } from './ReachPill';
 
 const MAX_SUGGESTIONS = 4;
 
 interface Props {
   groupId: string;
-  draft: Draft;
-  cursorIndex: number;
+  /** False for a member who only reads, and so needs no tag directory. */
+  isWriting: boolean;
+  /** The draft as of the last pause in typing. */
+  settledText: string;
+  /** What is being typed at the cursor, if it is a tag or a mention. */
+  hashWord: HashWord | undefined;
+  mentionSearch: MentionSearch | undefined;
   /** Hidden while there are completions, which need the space. */
   channelPicker: ReactNode;
   onInsert: (insertion: Insertion) => void;
 }
 
 /** One row of fixed height, so that suggestions never move the messages above it. */
-export function ComposerToolbar({ groupId, draft, cursorIndex, channelPicker, onInsert }: Props) {
-  const { text } = draft;
-  const { tags: directory } = useTagDirectory(groupId);
-  const mentionCompletions = useMentionCompletions(groupId, draft, cursorIndex);
+export function ComposerToolbar(props: Props) {
+  const { groupId, isWriting, settledText, hashWord, mentionSearch, channelPicker, onInsert } =
+    props;
+  const { tags: directory } = useTagDirectory(groupId, isWriting);
+  const mentionCompletions = useMentionCompletions(groupId, mentionSearch);
   const stemIndex = useMemo(() => buildStemIndex(directory), [directory]);
-  const completions = [...findTagCompletions(text, cursorIndex, directory), ...mentionCompletions];
-  const suggestions =
-    completions.length > 0 ? [] : suggestTags(text, stemIndex).slice(0, MAX_SUGGESTIONS);
+  const completions = [...findTagCompletions(hashWord, directory), ...mentionCompletions];
+  const suggestions = completions.length > 0 ? [] : suggestTags(settledText, stemIndex);
+  const draftTags = parseTags(settledText).slice(0, LIMITS.tagsPerMessage);
   return (
     <ChipRow>
       {completions.length === 0 && channelPicker}
@@ -41,19 +47,19 @@ export function ComposerToolbar({ groupId, draft, cursorIndex, channelPicker, on
           onPress={() => onInsert(insertion)}
         />
       ))}
-      {suggestions.map((tag) => (
+      {suggestions.slice(0, MAX_SUGGESTIONS).map((tag) => (
         <Chip
           key={tag}
           kind="tinted"
           icon="add"
           label={`#${tag}`}
           aria-label={`Add suggested tag #${tag}`}
-          onPress={() =>
-            onInsert({ word: ` #${tag}`, start: text.trimEnd().length, end: text.length })
-          }
+          onPress={() => onInsert({ word: `#${tag}` })}
         />
       ))}
-      <TagReach groupId={groupId} tags={parseTags(text).slice(0, LIMITS.tagsPerMessage)} />
+      {draftTags.map((tag) => (
+        <ReachPill key={tag} groupId={groupId} tag={tag} />
+      ))}
     </ChipRow>
   );
 }

@@ -1,7 +1,10 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { Platform, TextInput, View } from 'react-native';
 import { LIMITS } from '@domain/limits';
+import { findMentionAtCursor } from '@domain/mentions';
+import { findHashWordAtCursor } from '@domain/tagDirectory';
 import { formatNumber } from '@domain/text';
+import { useDebouncedValue } from '@/shared/hooks/useDebouncedValue';
 import { createStyleHook, GUTTER, RADII, TOUCH_TARGET, usePalette } from '@/shared/theme';
 import { Column, FieldError, Icon, Row, ThemedText, Touchable } from '@/shared/ui';
 import { useComposer, type ComposerOptions } from '../model/useComposer';
@@ -16,8 +19,20 @@ export function MessageEditor({
   const styles = useStyles();
   const palette = usePalette();
   const inputRef = useRef<TextInput>(null);
-  const composer = useComposer(options);
-  const { draft, canSend, limitError, messageLength } = composer;
+  const {
+    draft,
+    cursorIndex,
+    forcedSelection,
+    canSend,
+    limitError,
+    messageLength,
+    changeText,
+    moveCursor,
+    insertWord,
+    sendDraft,
+  } = useComposer(options);
+  const settledText = useDebouncedValue(draft.text);
+  const [wasFocused, setWasFocused] = useState(false);
   const label = options.parentId === null ? 'Message' : 'Reply';
   // A native multiline input grows with its text. A textarea needs its row count.
   const rowCount =
@@ -28,11 +43,13 @@ export function MessageEditor({
     <View style={styles.editor}>
       <ComposerToolbar
         groupId={options.groupId}
-        draft={draft}
-        cursorIndex={composer.cursorIndex}
+        isWriting={wasFocused}
+        settledText={settledText}
+        hashWord={findHashWordAtCursor(draft.text, cursorIndex)}
+        mentionSearch={findMentionAtCursor(draft.text, cursorIndex, draft.mentions)}
         channelPicker={channelPicker}
         onInsert={(insertion) => {
-          composer.insertWord(insertion);
+          insertWord(insertion);
           inputRef.current?.focus();
         }}
       />
@@ -45,15 +62,16 @@ export function MessageEditor({
           placeholder={`${label}, # to tag it`}
           placeholderTextColor={palette.muted}
           value={draft.text}
-          selection={composer.forcedSelection}
-          onChangeText={composer.changeText}
-          onSelectionChange={(event) => composer.moveCursor(event.nativeEvent.selection.end)}
+          selection={forcedSelection}
+          onFocus={() => setWasFocused(true)}
+          onChangeText={changeText}
+          onSelectionChange={(event) => moveCursor(event.nativeEvent.selection.end)}
           style={styles.input}
         />
         <Touchable
           aria-label="Send"
           disabled={!canSend}
-          onPress={composer.sendDraft}
+          onPress={sendDraft}
           style={[styles.send, canSend && styles.enabledSend]}
         >
           <Icon name="arrow-up" size={20} color={canSend ? 'onFill' : 'inactiveInk'} />

@@ -1,6 +1,6 @@
-import { isSameDay } from 'date-fns/isSameDay';
+import { endOfDay } from 'date-fns/endOfDay';
 import { comparePositions, type Message, type Position } from '@domain/message';
-import { convertToDate } from '@domain/primitives';
+import { convertToDate, convertToTimestamp } from '@domain/primitives';
 import type { OutgoingMessage, SendJob } from '@/features/messages';
 
 const MAX_RUN_GAP = 10 * 60 * 1_000_000;
@@ -51,12 +51,13 @@ export function buildFeedRows({
     firstUnread && messages.find((message) => comparePositions(message, firstUnread) >= 0);
   const rows: FeedRow[] = [];
   let previous: Message | undefined;
+  let nextDayAt = 0;
 
   function addMessage(message: Message, job?: SendJob) {
-    const isNewDay =
-      !previous || !isSameDay(convertToDate(previous.createdAt), convertToDate(message.createdAt));
-    if (isNewDay)
+    if (message.createdAt >= nextDayAt) {
+      nextDayAt = convertToTimestamp(endOfDay(convertToDate(message.createdAt))) + 1000;
       rows.push({ kind: 'day', key: `day-${message.id}`, timestamp: message.createdAt });
+    }
     if (message === firstUnreadMessage)
       rows.push({ kind: 'unreadDivider', key: UNREAD_DIVIDER_KEY });
 
@@ -72,4 +73,15 @@ export function buildFeedRows({
     if (!messagesById.has(message.id)) addMessage(message, job);
   }
   return rows;
+}
+
+/** Compares two rows with the same key. Other kinds of row are determined by their key. */
+export function areRowsEqual(first: FeedRow, second: FeedRow): boolean {
+  if (first.kind !== 'message' || second.kind !== 'message') return first.key === second.key;
+  return (
+    first.message === second.message &&
+    first.isRunStart === second.isRunStart &&
+    first.parent === second.parent &&
+    first.job === second.job
+  );
 }

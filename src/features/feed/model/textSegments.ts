@@ -2,7 +2,7 @@ import { find as findLinks } from 'linkifyjs';
 import { MARKED_MENTION } from '@domain/mentions';
 import { findTags, tagKey } from '@domain/tags';
 
-export interface TextSegment {
+interface TextSegment {
   kind: 'plain' | 'tag' | 'mention' | 'link';
   text: string;
   /** The key of a tag, or the URL of a link. */

@@ -1,10 +1,9 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
-import { shallow } from 'zustand/shallow';
 import type { PageDirection } from '@/shared/services/MessageGateway';
 import { LIST_KEYBOARD_PROPS } from '@/shared/ui';
-import type { FeedRow } from '../model/feedRows';
+import { areRowsEqual, type FeedRow } from '../model/feedRows';
 import { useEndFollowing } from '../model/useEndFollowing';
 import { DayMarker, UnreadDivider } from './markers';
 import { MessageRow } from './MessageRow';
@@ -65,7 +64,7 @@ export function MessageList({
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}
-      itemsAreEqual={shallow}
+      itemsAreEqual={areRowsEqual}
       renderItem={renderRow}
       recycleItems
       estimatedItemSize={72}

@@ -31,36 +31,33 @@ export function MessageRow({ row }: { row: MessageRowData }) {
       testID="message"
       style={[
         styles.row,
+        isOwn ? styles.ownRow : styles.otherRow,
         isRunStart && styles.runStart,
         message.id === highlightedId && styles.highlighted,
       ]}
     >
-      {!isOwn && (
-        <View style={styles.avatarSlot}>
-          {isRunStart && <Avatar name={message.authorName} size={AVATAR_SIZE} />}
-        </View>
+      {isRunStart && !isOwn && (
+        <Avatar name={message.authorName} size={AVATAR_SIZE} style={styles.avatar} />
       )}
-      <View style={[styles.content, isOwn && styles.ownContent]}>
-        {isRunStart && heading !== '' && (
-          <ThemedText variant="meta" color="muted" numberOfLines={1} style={styles.heading}>
-            {heading}
+      {isRunStart && heading !== '' && (
+        <ThemedText variant="meta" color="muted" numberOfLines={1} style={styles.heading}>
+          {heading}
+        </ThemedText>
+      )}
+      <View style={[styles.bodyLine, isOwn && styles.ownBodyLine]}>
+        <MessageBody row={row} isOwn={isOwn} />
+        <Touchable
+          aria-label={`${status}, from ${isOwn ? 'you' : message.authorName}. Message actions`}
+          disabled={message.deletedAt !== null}
+          onPress={() => openMenu(row)}
+          style={styles.status}
+        >
+          <ThemedText variant="meta" color={job?.status === 'failed' ? 'red' : 'muted'}>
+            {status}
           </ThemedText>
-        )}
-        <View style={[styles.bodyLine, isOwn && styles.ownBodyLine]}>
-          <MessageBody row={row} isOwn={isOwn} />
-          <Touchable
-            aria-label={`${status}, from ${isOwn ? 'you' : message.authorName}. Message actions`}
-            disabled={message.deletedAt !== null}
-            onPress={() => openMenu(row)}
-            style={styles.status}
-          >
-            <ThemedText variant="meta" color={job?.status === 'failed' ? 'red' : 'muted'}>
-              {status}
-            </ThemedText>
-          </Touchable>
-        </View>
-        <MessageLinks row={row} channelName={channelName} />
+        </Touchable>
       </View>
+      <MessageLinks row={row} channelName={channelName} />
     </View>
   );
 }
@@ -69,9 +66,9 @@ const useStyles = createStyleHook((palette) => ({
   row: { flexDirection: 'row', paddingHorizontal: GUTTER, paddingVertical: 2 },
   runStart: { paddingTop: 10 },
   highlighted: { paddingBottom: 8, backgroundColor: palette.accentWash },
-  avatarSlot: { width: AVATAR_SIZE + 10 },
-  content: { flex: 1, alignItems: 'flex-start' },
-  ownContent: { alignItems: 'flex-end' },
+  ownRow: { alignItems: 'flex-end' },
+  otherRow: { alignItems: 'flex-start', paddingLeft: GUTTER + AVATAR_SIZE + 10 },
+  avatar: { position: 'absolute', top: 10, left: GUTTER },
   heading: { marginBottom: 4, marginHorizontal: 4 },
   bodyLine: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'flex-end', gap: 4 },
   ownBodyLine: { flexDirection: 'row-reverse' },

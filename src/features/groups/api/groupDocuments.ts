@@ -9,6 +9,7 @@ import {
   type NotificationPreferences,
 } from '@domain/group';
 import { joinIds } from '@domain/primitives';
+import { isPermissionDenied } from '@/shared/api/errors';
 import { subscribeToDocument, subscribeToQuery } from '@/shared/api/firestore';
 import { runWrite } from '@/shared/api/requests';
 import { getFirebase } from '@/shared/firebase/firebaseClients';
@@ -23,7 +24,16 @@ export function subscribeToMemberships(userId: string, observer: Observer<Member
   );
 }
 
-export function subscribeToGroup(groupId: string, observer: Observer<Group | null>) {
+/** Emits null for a deleted group: the rules hide it, so its deletion arrives as a denial. */
+export function subscribeToGroup(groupId: string, { next, error }: Observer<Group | null>) {
+  const observer = {
+    next,
+    error(cause: unknown) {
+      // An expired sign-in is denied too, and must not discard the group's unsent messages.
+      if (isPermissionDenied(cause) && getFirebase().auth.currentUser) next(null);
+      else error(cause);
+    },
+  };
   return subscribeToDocument(
     doc(getFirebase().firestore, 'groups', groupId),
     groupSchema,

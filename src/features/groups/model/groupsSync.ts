@@ -1,7 +1,6 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { pick } from 'es-toolkit';
 import type { Group, Membership } from '@domain/group';
-import { isPermissionDenied } from '@/shared/api/errors';
 import type { Unsubscribe } from '@/shared/services/observer';
 import type { UserSession } from '@/shared/session/UserSession';
 import { persistStore } from '@/shared/storage/persistStore';
@@ -42,10 +41,8 @@ export function startGroupsSync(session: UserSession): void {
       groupsById.set(groupId, group);
       publishGroups();
     }
-    // The rules hide a deleted group, so its deletion arrives as a denial.
-    const handleError = (error: unknown) =>
-      isPermissionDenied(error) ? setGroup(null) : reportError(error);
-    subscriptions.set(groupId, subscribeToGroup(groupId, { next: setGroup, error: handleError }));
+
+    subscriptions.set(groupId, subscribeToGroup(groupId, { next: setGroup, error: reportError }));
   }
 
   function watchOnly(groupIds: string[]) {

@@ -118,16 +118,27 @@ export class Timeline {
   }
 
   private handleChanges(hasGap: boolean): void {
-    const { cache, feed, getAnchor } = this.options;
-    const { range, rangeVersion } = this.store.getState();
+    const { cache, feed } = this.options;
+    const { range } = this.store.getState();
     if (hasGap) {
-      if (this.head) cache.saveHead(feed, this.head);
-      this.store.setState({ ...INITIAL_TIMELINE_STATE, rangeVersion: rangeVersion + 1 });
-      void this.openAt(getAnchor());
+      this.restartFromServer();
     } else if (range) {
       const changedRange = cache.applyKnownChanges(range, feed);
       if (changedRange !== range) this.store.setState({ range: changedRange });
     }
+  }
+
+  /** The last head is discarded too, because it may predate the missed changes. */
+  private restartFromServer(): void {
+    const hadHead = this.head !== null;
+    this.head = null;
+    this.isOpening = false;
+    this.generation++;
+    this.store.setState(({ rangeVersion }) => ({
+      ...INITIAL_TIMELINE_STATE,
+      rangeVersion: rangeVersion + 1,
+    }));
+    if (hadHead) this.subscribeToHead();
   }
 
   private async openAt(anchor: Anchor | null): Promise<void> {

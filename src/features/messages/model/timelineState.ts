@@ -10,7 +10,7 @@ export interface Anchor {
 
 export type PageStatus = 'idle' | 'loading' | 'failed';
 
-export interface TimelineState {
+interface TimelineState {
   /** Null until the cache or the server has provided messages. */
   range: MessageRange | null;
   /** The message that the anchor resolved to. Null means that the view opens at the end. */

@@ -17,8 +17,8 @@ function mergeTags(preferred: GroupTag[] = [], others: GroupTag[] = []): GroupTa
   );
 }
 
-/** The local copy of a group's most used and recently used tags. The recent ones are live. */
-export function useTagDirectory(groupId: string) {
+/** The local copy of a group's most used and recent tags, kept current while `shouldSync` holds. */
+export function useTagDirectory(groupId: string, shouldSync = true) {
   const directory = useTagStore(({ directories }) =>
     directories.find((entry) => entry.groupId === groupId),
   );
@@ -29,16 +29,16 @@ export function useTagDirectory(groupId: string) {
       updateDirectory({ groupId, popular });
       return popular.length;
     },
+    enabled: shouldSync,
     staleTime: directory?.popular ? POPULAR_TAGS_TTL_MS : 0,
   });
-  useEffect(
-    () =>
-      subscribeToRecentTags(groupId, {
-        next: (recent) => updateDirectory({ groupId, recent }),
-        error: reportError,
-      }),
-    [groupId],
-  );
+  useEffect(() => {
+    if (!shouldSync) return;
+    return subscribeToRecentTags(groupId, {
+      next: (recent) => updateDirectory({ groupId, recent }),
+      error: reportError,
+    });
+  }, [groupId, shouldSync]);
   return {
     query,
     tags: mergeTags(directory?.recent, directory?.popular),

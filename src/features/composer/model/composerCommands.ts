@@ -1,0 +1,53 @@
+import { markMentions, type Mention } from '@domain/mentions';
+import type { MessageInput } from '@domain/message';
+import type { MessagingClient } from '@/features/messages';
+import { showToast } from '@/shared/ui';
+import { reportError } from '@/shared/utils/reportError';
+import { EMPTY_DRAFT, getDraft, getDraftKey, saveDraft, type Draft } from './draftStore';
+
+// These read the draft from its store, so the handlers that call them survive a keystroke.
+
+export type Destination = Pick<MessageInput, 'groupId' | 'channelId' | 'parentId'>;
+
+export interface Insertion {
+  word: string;
+  /** The part of the draft to replace. Without it, `word` is appended. */
+  span?: { start: number; end: number };
+  mention?: Mention;
+}
+
+export function prepareContent(draft: Draft): Pick<MessageInput, 'text' | 'mentions'> {
+  const { text, userIds } = markMentions(draft.text, draft.mentions);
+  return { text: text.trim(), mentions: userIds };
+}
+
+/** Returns the cursor index after the inserted word. */
+export function insertIntoDraft(draftKey: string, { word, span, mention }: Insertion): number {
+  const { text, mentions } = getDraft(draftKey);
+  const head = `${span ? text.slice(0, span.start) : `${text.trimEnd()} `}${word} `;
+  const tail = span ? text.slice(span.end).replace(/^ /, '') : '';
+  saveDraft(draftKey, { text: head + tail, mentions: mention ? [mention, ...mentions] : mentions });
+  return head.length;
+}
+
+/** Returns what was queued. If the queue cannot store it, the draft is restored. */
+export async function queueDraft(
+  messaging: MessagingClient,
+  destination: Destination,
+): Promise<MessageInput | null> {
+  const draftKey = getDraftKey(destination.groupId, destination.parentId);
+  const draft = getDraft(draftKey);
+  // A second tap can arrive before the cleared draft has rendered.
+  if (draft === EMPTY_DRAFT) return null;
+  const input = { ...destination, ...prepareContent(draft) };
+  saveDraft(draftKey, EMPTY_DRAFT);
+  try {
+    await messaging.sendMessage(input);
+    return input;
+  } catch (error) {
+    saveDraft(draftKey, { ...draft, text: draft.text + getDraft(draftKey).text });
+    showToast("Couldn't save your message. Free some storage and send it again.");
+    reportError(error);
+    return null;
+  }
+}
