@@ -52,6 +52,7 @@ module.exports = defineConfig([
     settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
     rules: {
       'max-lines': ['error', 250],
+      'import/namespace': ['error', { allowComputed: true }],
       'import/order': [
         'error',
         {

@@ -11,8 +11,7 @@ export function getProvenClaims(user) {
 
 /** Runs a callable's handler in this process. A null `user` is signed out. */
 export function callAs(user, name, data) {
-  const { [name]: callable } = functions;
-  return callable.run({
+  return functions[name].run({
     data,
     auth: user && { uid: user.id, token: user.claims ?? getProvenClaims(user) },
   });
