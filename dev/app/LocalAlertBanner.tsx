@@ -20,7 +20,7 @@ export function LocalAlertBanner({ push }: { push: LocalPushClient }) {
       style={styles.banner}
       onPress={() => {
         void push.dismissAlerts();
-        alert.open();
+        alert.openAlert();
       }}
     >
       <Text style={styles.level}>

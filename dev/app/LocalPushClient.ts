@@ -37,7 +37,7 @@ interface ShownAlert {
   title: string;
   body: string;
   isLoud: boolean;
-  open: () => void;
+  openAlert: () => void;
 }
 
 /** Stands in for a device: grants permission when asked, and polls the local push servers. */
@@ -91,7 +91,7 @@ export class LocalPushClient implements PushClient {
       const level = decideLevel(payload.data);
       if (level === 'none') continue;
       this.store.setState({
-        alert: { ...payload, isLoud: level === 'loud', open: () => onTap(payload.data) },
+        alert: { ...payload, isLoud: level === 'loud', openAlert: () => onTap(payload.data) },
       });
     }
     if (pushes.length !== device.receivedCount)

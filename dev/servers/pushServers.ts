@@ -75,7 +75,9 @@ export async function startPushServers(
           payload: message,
         };
         const [status, reply] =
-          FCM_RESPONSES[receivePush(push, Boolean(headers.authorization), message.data)];
+          FCM_RESPONSES[
+            receivePush(push, headers.authorization === `Bearer ${ACCESS_TOKEN}`, message.data)
+          ];
         response.writeHead(status).end(JSON.stringify(reply));
       })
       .catch(() => response.writeHead(400).end());

@@ -10,7 +10,7 @@ import { startPushServers } from './pushServers';
  */
 export async function startLocalServers(
   environment: Environment,
-  log: (line: string) => void,
+  logLine: (line: string) => void,
 ): Promise<void> {
   const { host, ports } = environment;
   const itemsByRecipient = new Map<string, object[]>();
@@ -20,7 +20,7 @@ export async function startLocalServers(
 
   await startMailCatcher(ports.smtp, (mail) => {
     recordItem(mail);
-    log(`Mail to ${mail.recipient}: ${mail.subject}`);
+    logLine(`Mail to ${mail.recipient}: ${mail.subject}`);
   });
 
   await startPushServers(environment, recordItem);

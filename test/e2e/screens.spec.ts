@@ -8,7 +8,7 @@ import { SAMPLE_INVITE_CODE } from '../../dev/sample/loadSampleData';
 import { SAMPLE_LOGINS } from '../../dev/sample/people';
 import { callAs } from '../support/server';
 import { expect, test } from './support/fixtures';
-import { Tour } from './support/tour';
+import { ScreenCrawler } from './support/ScreenCrawler';
 
 const LONG_TAG = 'internationalisation_standards';
 const LONG_CHANNEL = 'announcements-and-housekeeping';
@@ -84,14 +84,14 @@ async function findSeriousViolations(page) {
     .map(({ id, nodes: [node] }) => `${id}: ${node.html} ${node.failureSummary}`);
 }
 
-const TOURS = [
+const CONFIGURATIONS = [
   { width: 390, colorScheme: 'light', loadContent: getSampleContent },
   { width: 390, colorScheme: 'dark', loadContent: getSampleContent },
   { width: 320, colorScheme: 'light', loadContent: seedExtremeContent },
   { width: 320, colorScheme: 'dark', loadContent: seedExtremeContent },
 ];
 
-for (const { width, colorScheme, loadContent } of TOURS) {
+for (const { width, colorScheme, loadContent } of CONFIGURATIONS) {
   test.describe(`${width} ${colorScheme}`, () => {
     test.use({ colorScheme, viewport: { width, height: width === 390 ? 844 : 640 } });
 
@@ -101,7 +101,7 @@ for (const { width, colorScheme, loadContent } of TOURS) {
       const newcomer = await seedAccount({ displayName: 'New Member' });
       const app = await openApp();
       let screenCount = 0;
-      const tour = new Tour(app, async (name) => {
+      const crawler = new ScreenCrawler(app, async (name) => {
         await app.waitUntilSettled();
         const fileName = `${String(++screenCount).padStart(2, '0')}-${kebabCase(name)}.png`;
         await app.page.screenshot({ path: testInfo.outputPath(fileName) });
@@ -113,18 +113,18 @@ for (const { width, colorScheme, loadContent } of TOURS) {
           .toEqual([]);
       });
 
-      await tour.visitSignIn(`new.${newcomer.email}`);
+      await crawler.visitSignIn(`new.${newcomer.email}`);
       await app.signInWithPassword(creator.email);
       await expect(app.getByText(group.name)).toBeVisible();
-      await tour.visitTabs();
+      await crawler.visitTabs();
       await app.openGroup(group);
-      await tour.visitChat();
-      await tour.visitGroupAreas();
+      await crawler.visitChat();
+      await crawler.visitGroupAreas();
       await app.tapButton('Back');
       await app.signOut();
       await app.signInWithPassword(newcomer.email);
       await expect(app.getByText("You're in no groups yet")).toBeVisible();
-      await tour.visitJoining(code);
+      await crawler.visitJoining(code);
     });
   });
 }

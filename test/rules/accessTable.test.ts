@@ -14,7 +14,7 @@ import {
 import { database } from '../../functions/src/shared/database';
 import { connectAs } from '../support/client';
 import { COLLECTIONS } from './support/collections';
-import { isAllowed, seedWorld } from './support/world';
+import { isAllowed, seedScenario } from './support/scenario';
 
 const OPERATIONS = {
   get: (firestore, { path }) => getDocFromServer(doc(firestore, path)),
@@ -57,9 +57,9 @@ function resetDocument({ path, fields }, shouldExist) {
 describe.each(Object.keys(COLLECTIONS))('%s', (collectionName) => {
   let actors, subject;
   beforeAll(async () => {
-    const world = await seedWorld();
-    actors = connectActors(world);
-    subject = COLLECTIONS[collectionName](world);
+    const scenario = await seedScenario();
+    actors = connectActors(scenario);
+    subject = COLLECTIONS[collectionName](scenario);
   });
 
   test.each(Object.keys(OPERATIONS))(

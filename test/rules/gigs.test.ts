@@ -1,24 +1,24 @@
 import { doc, setDoc, updateDoc } from 'firebase/firestore';
 import { generateId } from '../../dev/fixtures/writes';
 import { connectAs } from '../support/client';
-import { buildGig, buildGigInterest, isAllowed, seedWorld } from './support/world';
+import { buildGig, buildGigInterest, isAllowed, seedScenario } from './support/scenario';
 
-let world;
+let scenario;
 beforeEach(async () => {
-  world = await seedWorld();
+  scenario = await seedScenario();
 });
 
 function canExpressInterest(user, overrides = {}) {
   return isAllowed(
-    setDoc(doc(connectAs(user), `gigInterests/${world.gigId}_${user.id}`), {
-      ...buildGigInterest(world, user),
+    setDoc(doc(connectAs(user), `gigInterests/${scenario.gigId}_${user.id}`), {
+      ...buildGigInterest(scenario, user),
       ...overrides,
     }),
   );
 }
 
 const canPosterUpdate = (change) =>
-  isAllowed(updateDoc(doc(connectAs(world.creator), 'gigs', world.gigId), change));
+  isAllowed(updateDoc(doc(connectAs(scenario.creator), 'gigs', scenario.gigId), change));
 
 test.each([
   ['a 4-character title', { title: 'Logo' }],
@@ -27,16 +27,19 @@ test.each([
   ['an unknown kind', { kind: 'favour' }],
   ["someone else's name", { posterName: 'Cora Creator' }],
 ])('denies a gig with %s', async (_, overrides) => {
-  const gigRef = doc(connectAs(world.owner), 'gigs', generateId());
-  expect(await isAllowed(setDoc(gigRef, { ...buildGig(world, world.owner), ...overrides }))).toBe(
-    false,
-  );
+  const gigRef = doc(connectAs(scenario.owner), 'gigs', generateId());
+  expect(
+    await isAllowed(setDoc(gigRef, { ...buildGig(scenario, scenario.owner), ...overrides })),
+  ).toBe(false);
 });
 
 test('denies a gig from an outsider', async () => {
   expect(
     await isAllowed(
-      setDoc(doc(connectAs(world.outsider), 'gigs', generateId()), buildGig(world, world.outsider)),
+      setDoc(
+        doc(connectAs(scenario.outsider), 'gigs', generateId()),
+        buildGig(scenario, scenario.outsider),
+      ),
     ),
   ).toBe(false);
 });
@@ -49,18 +52,18 @@ test.each([
   ['a 301-character note', { note: 'a'.repeat(301) }],
   ['another poster', { posterId: 'someoneElse' }],
 ])('denies an interest with %s', async (_, overrides) => {
-  expect(await canExpressInterest(world.owner, overrides)).toBe(false);
+  expect(await canExpressInterest(scenario.owner, overrides)).toBe(false);
 });
 
 test("denies interest in one's own gig", async () => {
-  expect(await canExpressInterest(world.creator)).toBe(false);
+  expect(await canExpressInterest(scenario.creator)).toBe(false);
 });
 
 test('denies interest from an outsider', async () => {
-  expect(await canExpressInterest(world.outsider)).toBe(false);
+  expect(await canExpressInterest(scenario.outsider)).toBe(false);
 });
 
 test('denies interest in a closed gig', async () => {
   await canPosterUpdate({ status: 'closed' });
-  expect(await canExpressInterest(world.owner)).toBe(false);
+  expect(await canExpressInterest(scenario.owner)).toBe(false);
 });

@@ -9,19 +9,19 @@ import { taggedTextArbitrary } from '../support/arbitraries';
 import { buildInput } from '../support/buildMessage';
 import { connectAs } from '../support/client';
 import { callAs, readStoredMessage } from '../support/server';
-import { buildMessageDocument, isAllowed, seedWorld } from './support/world';
+import { buildMessageDocument, isAllowed, seedScenario } from './support/scenario';
 
-let world, firestore;
+let scenario, firestore;
 beforeEach(async () => {
-  world = await seedWorld();
-  firestore = connectAs(world.owner);
+  scenario = await seedScenario();
+  firestore = connectAs(scenario.owner);
 });
 
 function canPost(overrides = {}, text = undefined) {
   const id = generateId();
   return isAllowed(
     setDoc(doc(firestore, 'messages', id), {
-      ...buildMessageDocument(world, id, text),
+      ...buildMessageDocument(scenario, id, text),
       ...overrides,
     }),
   );
@@ -35,7 +35,7 @@ test('accepts a message at every limit', async () => {
       text: '😀'.repeat(2000),
       tags: buildKeys(20),
       mentions: buildKeys(20),
-      parentId: world.messageId,
+      parentId: scenario.messageId,
     }),
   ).toBe(true);
 });
@@ -65,46 +65,46 @@ test.each([
 });
 
 test('denies a message with a missing field', async () => {
-  const fields = omit(buildMessageDocument(world, 'partial'), ['deletedAt']);
+  const fields = omit(buildMessageDocument(scenario, 'partial'), ['deletedAt']);
   expect(await isAllowed(setDoc(doc(firestore, 'messages/partial'), fields))).toBe(false);
 });
 
 test("denies a message in another group's channel", async () => {
-  const { group } = await seedWorld();
+  const { group } = await seedScenario();
   expect(await canPost({ channelId: group.channelIds.general })).toBe(false);
 });
 
 test("denies a reply to another group's message", async () => {
-  expect(await canPost({ parentId: (await seedWorld()).messageId })).toBe(false);
+  expect(await canPost({ parentId: (await seedScenario()).messageId })).toBe(false);
 });
 
 test('denies a reply whose parent is itself a reply', async () => {
-  const [replyId] = await seedMessages(world.group, [
-    { author: world.owner, text: 'Reply', parentId: world.messageId },
+  const [replyId] = await seedMessages(scenario.group, [
+    { author: scenario.owner, text: 'Reply', parentId: scenario.messageId },
   ]);
   expect(await canPost({ parentId: replyId })).toBe(false);
 });
 
 test('denies a message in an archived channel', async () => {
-  await callAs(world.admin, 'archiveChannel', {
-    groupId: world.groupId,
-    channelId: world.group.channelIds.general,
+  await callAs(scenario.admin, 'archiveChannel', {
+    groupId: scenario.groupId,
+    channelId: scenario.group.channelIds.general,
     archived: true,
   });
   expect(await canPost()).toBe(false);
 });
 
 test('denies a message from someone who left', async () => {
-  await callAs(world.owner, 'leaveGroup', { groupId: world.groupId });
+  await callAs(scenario.owner, 'leaveGroup', { groupId: scenario.groupId });
   expect(await canPost()).toBe(false);
 });
 
 test("denies reading a deleted group's messages", async () => {
-  await callAs(world.creator, 'deleteGroup', { groupId: world.groupId });
+  await callAs(scenario.creator, 'deleteGroup', { groupId: scenario.groupId });
   expect(
     await isAllowed(
       getDocsFromServer(
-        query(collection(firestore, 'messages'), where('groupId', '==', world.groupId)),
+        query(collection(firestore, 'messages'), where('groupId', '==', scenario.groupId)),
       ),
     ),
   ).toBe(false);
@@ -121,10 +121,10 @@ test('concurrent and repeated attempts of one send all succeed and store it once
   const gateway = createFirestoreMessageGateway(firestore);
   const id = gateway.createMessageId();
   const input = buildInput('Once', {
-    groupId: world.groupId,
-    channelId: world.group.channelIds.general,
+    groupId: scenario.groupId,
+    channelId: scenario.group.channelIds.general,
   });
-  const attemptSend = () => gateway.sendMessage(id, input, getMessageAuthor(world.owner));
+  const attemptSend = () => gateway.sendMessage(id, input, getMessageAuthor(scenario.owner));
   await Promise.all([attemptSend(), attemptSend()]);
   const storedMessage = await readStoredMessage(id);
   await attemptSend();

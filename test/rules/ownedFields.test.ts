@@ -9,13 +9,13 @@ import {
   where,
 } from 'firebase/firestore';
 import { connectAs } from '../support/client';
-import { buildReadState, isAllowed, seedWorld } from './support/world';
+import { buildReadState, isAllowed, seedScenario } from './support/scenario';
 
-let world, firestore;
+let scenario, firestore;
 beforeAll(async () => {
-  world = await seedWorld();
-  firestore = connectAs(world.owner);
-  await setDoc(doc(firestore, 'readStates', world.ownId), buildReadState(world));
+  scenario = await seedScenario();
+  firestore = connectAs(scenario.owner);
+  await setDoc(doc(firestore, 'readStates', scenario.ownId), buildReadState(scenario));
 });
 
 test.each([
@@ -27,7 +27,9 @@ test.each([
   ['another address', { email: 'other@example.com' }],
   ['an unknown field', { role: 'admin' }],
 ])('the owner cannot give their profile %s', async (_, change) => {
-  expect(await isAllowed(updateDoc(doc(firestore, 'users', world.owner.id), change))).toBe(false);
+  expect(await isAllowed(updateDoc(doc(firestore, 'users', scenario.owner.id), change))).toBe(
+    false,
+  );
 });
 
 test.each([
@@ -39,23 +41,25 @@ test.each([
   { notifyRelevant: 'yes' },
   { silencedTags: ['Not A Key'] },
 ])('the owner cannot change their membership with %j', async (change) => {
-  expect(await isAllowed(updateDoc(doc(firestore, 'memberships', world.ownId), change))).toBe(
+  expect(await isAllowed(updateDoc(doc(firestore, 'memberships', scenario.ownId), change))).toBe(
     false,
   );
 });
 
 test('a former member cannot restore their membership', async () => {
   const membershipRef = doc(
-    connectAs(world.formerMember),
-    `memberships/${world.groupId}_${world.formerMember.id}`,
+    connectAs(scenario.formerMember),
+    `memberships/${scenario.groupId}_${scenario.formerMember.id}`,
   );
   expect(await isAllowed(updateDoc(membershipRef, { leftAt: null }))).toBe(false);
 });
 
 test("the creator cannot list the group's memberships, which hold interests", async () => {
-  const memberships = collection(connectAs(world.creator), 'memberships');
+  const memberships = collection(connectAs(scenario.creator), 'memberships');
   expect(
-    await isAllowed(getDocsFromServer(query(memberships, where('groupId', '==', world.groupId)))),
+    await isAllowed(
+      getDocsFromServer(query(memberships, where('groupId', '==', scenario.groupId))),
+    ),
   ).toBe(false);
 });
 
@@ -65,7 +69,10 @@ test.each([
 ])('a cursor cannot move %s', async (_, allReadAt) => {
   expect(
     await isAllowed(
-      setDoc(doc(firestore, 'readStates', world.ownId), { ...buildReadState(world), allReadAt }),
+      setDoc(doc(firestore, 'readStates', scenario.ownId), {
+        ...buildReadState(scenario),
+        allReadAt,
+      }),
     ),
   ).toBe(false);
 });

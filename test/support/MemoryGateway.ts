@@ -27,7 +27,7 @@ export class MemoryGateway {
   }
 
   notifyListeners() {
-    if (this.isOnline) [...this.listeners].forEach((emit) => emit());
+    if (this.isOnline) [...this.listeners].forEach((emitSnapshot) => emitSnapshot());
   }
 
   selectFeed(feed) {
@@ -63,9 +63,11 @@ export class MemoryGateway {
     });
   }
 
-  private addListener(emit) {
-    this.listeners.add(emit);
-    Promise.resolve().then(() => this.isOnline && this.listeners.has(emit) && emit());
-    return () => this.listeners.delete(emit);
+  private addListener(emitSnapshot) {
+    this.listeners.add(emitSnapshot);
+    Promise.resolve().then(
+      () => this.isOnline && this.listeners.has(emitSnapshot) && emitSnapshot(),
+    );
+    return () => this.listeners.delete(emitSnapshot);
   }
 }

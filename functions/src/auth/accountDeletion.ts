@@ -11,16 +11,16 @@ import { getEmailCodeRef } from './emailCodes';
 const BATCH_SIZE = 100;
 export const DELETION_TIMEOUT_SECONDS = 540;
 
-/** `process` must take each document out of `query`, by deleting or changing it. */
+/** `processDocument` must take each document out of `query`, by deleting or changing it. */
 async function drainQuery(
   query: Query,
-  process: (transaction: Transaction, document: QueryDocumentSnapshot) => void,
+  processDocument: (transaction: Transaction, document: QueryDocumentSnapshot) => void,
 ): Promise<void> {
   let processedCount = BATCH_SIZE;
   while (processedCount === BATCH_SIZE) {
     processedCount = await database.runTransaction(async (transaction) => {
       const { docs } = await transaction.get(query.limit(BATCH_SIZE));
-      for (const document of docs) process(transaction, document);
+      for (const document of docs) processDocument(transaction, document);
       return docs.length;
     });
   }

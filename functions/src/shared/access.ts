@@ -43,14 +43,14 @@ export async function requireRole(
   return { group, membership };
 }
 
-/** Runs `update` in the transaction that checks the role, so a demotion cannot race with it. */
+/** Runs `applyUpdate` in the transaction that checks the role, so a demotion cannot race with it. */
 export function runWithRole(
   caller: Caller,
   groupId: string,
   role: Role,
-  update: (transaction: Transaction, access: GroupAccess) => void | Promise<void>,
+  applyUpdate: (transaction: Transaction, access: GroupAccess) => void | Promise<void>,
 ): Promise<void> {
   return database.runTransaction(async (transaction) =>
-    update(transaction, await requireRole(caller, groupId, role, transaction)),
+    applyUpdate(transaction, await requireRole(caller, groupId, role, transaction)),
   );
 }

@@ -59,7 +59,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
             label="Send a code to confirm"
             isDisabled={ownedGroups.length > 0}
             isBusy={sendCode.isPending}
-            onPress={sendCode.run}
+            onPress={sendCode.runAction}
           />
         )
       }

@@ -27,7 +27,7 @@ export function EnterCodeScreen({ route }: ScreenProps<'EnterCode'>) {
         {...CODE_INPUT_PROPS}
         control={form.control}
         name="code"
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitForm}
       />
       <SubmitButton form={form} label="Sign in" />
       <ResendCodeButton email={email} />

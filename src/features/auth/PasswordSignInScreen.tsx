@@ -37,7 +37,7 @@ export function PasswordSignInScreen({ navigation }: ScreenProps<'PasswordSignIn
         name="password"
         label="Password"
         autoComplete="current-password"
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitForm}
       />
       <SubmitButton form={form} label="Sign in" />
       <ActionButton

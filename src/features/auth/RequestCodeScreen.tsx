@@ -28,7 +28,7 @@ export function RequestCodeScreen({ navigation, route }: ScreenProps<'RequestCod
         control={form.control}
         name="email"
         label="Email"
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitForm}
       />
       <SubmitButton form={form} label="Send code" />
     </CredentialsPanel>

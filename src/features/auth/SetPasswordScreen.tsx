@@ -63,7 +63,7 @@ export function SetPasswordScreen({ navigation }: ScreenProps<'SetPassword'>) {
         label="New password"
         hint={`At least ${LIMITS.password.min} characters.`}
         autoComplete="new-password"
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitForm}
       />
       {isCodeRequired && (
         <>

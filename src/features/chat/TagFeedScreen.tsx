@@ -17,7 +17,7 @@ export function TagFeedScreen({ route, group }: GroupScreenProps<'TagFeed'>) {
           kind="plain"
           size="small"
           label={isFollowed ? 'Unfollow' : 'Follow'}
-          onPress={toggleFollow.run}
+          onPress={toggleFollow.runAction}
         />
       }
     >

@@ -27,7 +27,7 @@ export function BlockedMembersScreen() {
               size="small"
               kind="outlined"
               label="Unblock"
-              onPress={() => unblock.run(blockedId)}
+              onPress={() => unblock.runAction(blockedId)}
             />
           }
         />

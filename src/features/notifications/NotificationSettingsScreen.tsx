@@ -33,7 +33,7 @@ export function NotificationSettingsScreen({ group }: GroupScreenProps<'Notifica
         label="Alert me for"
         options={MODE_OPTIONS}
         value={notifyMode}
-        onChange={(mode) => update.run({ notifyMode: mode })}
+        onChange={(mode) => update.runAction({ notifyMode: mode })}
       />
       {notifyMode === 'mentions' && (
         <SwitchRow
@@ -41,7 +41,7 @@ export function NotificationSettingsScreen({ group }: GroupScreenProps<'Notifica
           title="Also for my interests"
           description="Messages that land in your Relevant tab."
           isOn={notifyRelevant}
-          onChange={(isOn) => update.run({ notifyRelevant: isOn })}
+          onChange={(isOn) => update.runAction({ notifyRelevant: isOn })}
         />
       )}
       <OptionRow

@@ -33,7 +33,7 @@ export function WhitelistScreen({ navigation, group }: GroupScreenProps<'Whiteli
       text: 'If they have already joined, they stay a member. You can remove them under Members.',
       confirmLabel: 'Remove from list',
       isDestructive: true,
-      onConfirm: () => removeEmail.run(email),
+      onConfirm: () => removeEmail.runAction(email),
     });
   }
 

@@ -9,7 +9,7 @@ export function requireConnection(): void {
 }
 
 /** Firestore holds a write indefinitely while it is unreachable. This makes it reject instead. */
-export async function runWrite(write: () => Promise<unknown>): Promise<void> {
+export async function runWrite(sendWrite: () => Promise<unknown>): Promise<void> {
   requireConnection();
-  await withTimeout(write, REQUEST_TIMEOUT_MS);
+  await withTimeout(sendWrite, REQUEST_TIMEOUT_MS);
 }

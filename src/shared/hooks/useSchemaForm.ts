@@ -22,7 +22,7 @@ export function useSchemaForm<Input extends FieldValues, Output>(options: Option
   });
   return {
     control,
-    submit: () => {
+    submitForm: () => {
       if (!isPending) void handleSubmit((values) => mutate(values))();
     },
     isDirty: formState.isDirty,

@@ -3,7 +3,12 @@ import { FormError } from './TextField';
 
 interface Props {
   /** The result of `useSchemaForm`. */
-  form: { submit: () => void; isSubmitting: boolean; errorText: string | null; canRetry: boolean };
+  form: {
+    submitForm: () => void;
+    isSubmitting: boolean;
+    errorText: string | null;
+    canRetry: boolean;
+  };
   label: string;
   isDisabled?: boolean;
 }
@@ -17,7 +22,7 @@ export function SubmitButton({ form, label, isDisabled }: Props) {
         size="large"
         isBusy={form.isSubmitting}
         isDisabled={isDisabled}
-        onPress={form.submit}
+        onPress={form.submitForm}
       />
     </>
   );

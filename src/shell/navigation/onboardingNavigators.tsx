@@ -32,7 +32,7 @@ export function ProfileSetupNavigator() {
   return (
     <NavigationRoot>
       <Stack.Screen name="ProfileSetup">
-        {() => <ProfileSetupScreen onSignOut={signOut.run} />}
+        {() => <ProfileSetupScreen onSignOut={signOut.runAction} />}
       </Stack.Screen>
     </NavigationRoot>
   );

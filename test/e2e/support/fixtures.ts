@@ -9,10 +9,10 @@ export { expect };
 
 export const test = baseTest.extend({
   /** Opens the app in a new browser profile, signed in as `user` and inside `group` if given. */
-  openApp: async ({ browser }, provide) => {
+  openApp: async ({ browser }, provideFixture) => {
     const apps = [];
     const pageErrors = [];
-    await provide(async (user, group) => {
+    await provideFixture(async (user, group) => {
       const context = await browser.newContext({
         permissions: ['clipboard-read', 'clipboard-write'],
       });

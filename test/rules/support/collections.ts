@@ -1,6 +1,6 @@
 import { omit } from 'es-toolkit';
 import { serverTimestamp } from 'firebase/firestore';
-import { buildGig, buildGigInterest, buildMessageDocument, buildReadState } from './world';
+import { buildGig, buildGigInterest, buildMessageDocument, buildReadState } from './scenario';
 
 const OWNER = ['owner'];
 const MEMBERS = ['member', 'admin', 'creator', 'owner'];
@@ -67,11 +67,11 @@ export const COLLECTIONS = {
     change: { notifyMode: 'mentions', notifyRelevant: true, silencedTags: ['offtopic'] },
     allowed: { get: OWNER, list: OWNER, update: OWNER },
   }),
-  readStates: (world) => ({
-    path: `readStates/${world.ownId}`,
-    fields: buildReadState(world),
-    filter: { userId: world.owner.id },
-    change: buildReadState(world, new Date(1.1e12)),
+  readStates: (scenario) => ({
+    path: `readStates/${scenario.ownId}`,
+    fields: buildReadState(scenario),
+    filter: { userId: scenario.owner.id },
+    change: buildReadState(scenario, new Date(1.1e12)),
     allowed: { get: OWNER, list: OWNER, create: OWNER, update: OWNER },
   }),
   channels: ({ group }) => ({
@@ -81,10 +81,10 @@ export const COLLECTIONS = {
     change: { archived: true },
     allowed: { get: MEMBERS, list: MEMBERS },
   }),
-  messages: (world) => ({
-    path: `messages/${world.messageId}`,
-    fields: buildMessageDocument(world, world.messageId),
-    filter: { groupId: world.groupId },
+  messages: (scenario) => ({
+    path: `messages/${scenario.messageId}`,
+    fields: buildMessageDocument(scenario, scenario.messageId),
+    filter: { groupId: scenario.groupId },
     change: { tags: ['sales'] },
     allowed: { get: MEMBERS, list: MEMBERS, create: OWNER },
   }),
@@ -109,17 +109,17 @@ export const COLLECTIONS = {
     change: { blockedName: 'New Name' },
     allowed: { get: OWNER, list: OWNER, create: OWNER, update: OWNER, delete: OWNER },
   }),
-  gigs: (world) => ({
-    path: `gigs/${world.gigId}`,
-    fields: buildGig(world, world.owner),
-    filter: { groupId: world.groupId },
+  gigs: (scenario) => ({
+    path: `gigs/${scenario.gigId}`,
+    fields: buildGig(scenario, scenario.owner),
+    filter: { groupId: scenario.groupId },
     change: { status: 'closed' },
     allowed: { get: MEMBERS, list: MEMBERS, create: OWNER, update: OWNER },
   }),
-  gigInterests: (world) => ({
-    path: `gigInterests/${world.gigId}_${world.owner.id}`,
-    fields: buildGigInterest(world, world.owner),
-    filter: { posterId: world.creator.id },
+  gigInterests: (scenario) => ({
+    path: `gigInterests/${scenario.gigId}_${scenario.owner.id}`,
+    fields: buildGigInterest(scenario, scenario.owner),
+    filter: { posterId: scenario.creator.id },
     change: { note: 'Edited' },
     allowed: { get: ['creator', 'owner'], list: ['creator'], create: OWNER, delete: OWNER },
   }),

@@ -19,7 +19,7 @@ export function SignOutRow() {
           : 'Your drafts and saved messages will be removed from this device.',
       confirmLabel: unsentCount > 0 ? 'Discard and sign out' : 'Sign out now',
       isDestructive: true,
-      onConfirm: signOut.run,
+      onConfirm: signOut.runAction,
     });
   }
 

@@ -12,7 +12,7 @@ export function ResendCodeButton({ email }: { email: string }) {
       label="Send a new code"
       kind="plain"
       isBusy={resend.isPending}
-      onPress={resend.run}
+      onPress={resend.runAction}
     />
   );
 }

@@ -51,7 +51,7 @@ export function MessageMenu({ group, row: { message, job }, onOpenSheet, onClose
         canPin && {
           icon: 'pin-outline',
           label: message.pinned ? 'Unpin' : 'Pin',
-          onPress: togglePin.run,
+          onPress: togglePin.runAction,
         },
         !isOwn && { icon: 'flag-outline', label: 'Report', onPress: () => onOpenSheet('report') },
         !isOwn && { icon: 'ban-outline', label: 'Block this member', onPress: confirmBlock },

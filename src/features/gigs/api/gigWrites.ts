@@ -8,9 +8,9 @@ import { runWrite } from '@/shared/api/requests';
 import { getFirebase } from '@/shared/firebase/firebaseClients';
 import { GIGS_QUERY_KEY } from './gigQueries';
 
-async function writeAndRefresh(write: () => Promise<unknown>): Promise<void> {
+async function writeAndRefresh(sendWrite: () => Promise<unknown>): Promise<void> {
   try {
-    await runWrite(write);
+    await runWrite(sendWrite);
   } finally {
     // Also after a denial, which means that the gig was closed meanwhile.
     void queryClient.invalidateQueries({ queryKey: [GIGS_QUERY_KEY] });

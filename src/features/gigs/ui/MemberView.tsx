@@ -43,7 +43,7 @@ export function MemberView({ gig }: { gig: Gig }) {
             kind="outlined"
             label="Withdraw interest"
             isBusy={withdrawal.isPending}
-            onPress={withdrawal.run}
+            onPress={withdrawal.runAction}
           />
         ) : (
           <SubmitButton

@@ -30,7 +30,7 @@ export function PosterView({ gig }: { gig: Gig }) {
       title: 'Close this gig?',
       text: "Nobody else can express interest, and you can't reopen it.",
       confirmLabel: 'Close it',
-      onConfirm: closing.run,
+      onConfirm: closing.runAction,
     });
   }
 

@@ -38,7 +38,7 @@ function ChannelForm({ groupId, channel, onClose }: Props) {
         autoCapitalize="none"
         lengthLimit={LIMITS.channelName.max}
         InputComponent={SheetInput}
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitForm}
       />
       <SubmitButton
         form={form}
@@ -51,7 +51,7 @@ function ChannelForm({ groupId, channel, onClose }: Props) {
           icon="archive-outline"
           label={channel.archived ? 'Reopen channel' : 'Archive channel'}
           isBusy={toggleArchived.isPending}
-          onPress={() => toggleArchived.run(channel)}
+          onPress={() => toggleArchived.runAction(channel)}
         />
       )}
     </>

@@ -27,7 +27,7 @@ export function ExitOptions({ group }: { group: JoinedGroup }) {
       text: "You'll need an invite link to come back.",
       confirmLabel: 'Leave',
       isDestructive: true,
-      onConfirm: leaveGroup.run,
+      onConfirm: leaveGroup.runAction,
     });
   }
 
@@ -37,7 +37,7 @@ export function ExitOptions({ group }: { group: JoinedGroup }) {
       text: "It disappears for every member, and its invite links stop working. You can't undo this.",
       confirmLabel: 'Delete for everyone',
       isDestructive: true,
-      onConfirm: deleteGroup.run,
+      onConfirm: deleteGroup.runAction,
     });
   }
 

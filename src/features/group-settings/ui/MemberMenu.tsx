@@ -13,7 +13,7 @@ interface Props {
 export function MemberMenu({ group, member, onClose }: Props) {
   const target = { groupId: group.id, userId: member.userId };
   const isAdmin = member.role === 'admin';
-  const { run: changeMember } = useAction(async (sendRequest: () => Promise<unknown>) => {
+  const { runAction: changeMember } = useAction(async (sendRequest: () => Promise<unknown>) => {
     await sendRequest();
     await refreshCallable('listMembers');
   });

@@ -43,7 +43,7 @@ export function InviteLinkPanel({ link, groupName }: { link: InviteLink; groupNa
       text: 'Nobody else can join with it. People who already joined stay.',
       confirmLabel: 'Revoke link',
       isDestructive: true,
-      onConfirm: revoke.run,
+      onConfirm: revoke.runAction,
     });
   }
 

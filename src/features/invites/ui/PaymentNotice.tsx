@@ -24,14 +24,14 @@ function PaymentButtons({ groupId, plans, billing }: Props & { billing: Billing 
           key={plan.id}
           label={`Pay ${formatPrice(plan)}`}
           isBusy={payment.isPending}
-          onPress={() => payment.run(() => billing.purchase(plan.id))}
+          onPress={() => payment.runAction(() => billing.purchase(plan.id))}
         />
       ))}
       <ActionButton
         label="Restore a purchase"
         kind="plain"
         isDisabled={payment.isPending}
-        onPress={() => payment.run(() => billing.restore())}
+        onPress={() => payment.runAction(() => billing.restore())}
       />
     </>
   );

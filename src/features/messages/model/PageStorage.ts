@@ -25,11 +25,11 @@ function getEntryName(groupId: string): string {
 }
 
 /** The longest prefix of `items` that fits in `budget`, and its size. */
-function takeWithinBudget<Item>(items: Item[], budget: number, measure: (item: Item) => number) {
+function takeWithinBudget<Item>(items: Item[], budget: number, countBytes: (item: Item) => number) {
   const keptItems: Item[] = [];
   let byteCount = 0;
   for (const item of items) {
-    const itemByteCount = measure(item);
+    const itemByteCount = countBytes(item);
     if (byteCount + itemByteCount > budget) break;
     keptItems.push(item);
     byteCount += itemByteCount;
@@ -49,8 +49,8 @@ export class PageStorage {
 
   /** Saves run one at a time, because each rewrites the shared index. */
   savePages(groupId: string, groupPages: GroupPages): Promise<void> {
-    const write = () => this.writePages(groupId, groupPages);
-    const save = this.lastSave.then(write, write);
+    const writeEntries = () => this.writePages(groupId, groupPages);
+    const save = this.lastSave.then(writeEntries, writeEntries);
     this.lastSave = save;
     return save;
   }

@@ -15,6 +15,6 @@ export function useBlockConfirmation({ authorId, authorName }: Message): () => v
       text: "Their messages are collapsed in all your groups and never alert you. They aren't told.",
       confirmLabel: 'Block',
       isDestructive: true,
-      onConfirm: block.run,
+      onConfirm: block.runAction,
     });
 }

@@ -13,6 +13,6 @@ export function useDeleteConfirmation(messageId: string): () => void {
       text: 'Everyone will see “Message deleted” in its place.',
       confirmLabel: 'Delete message',
       isDestructive: true,
-      onConfirm: deletion.run,
+      onConfirm: deletion.runAction,
     });
 }

@@ -31,7 +31,7 @@ export function ReportPanel({ report }: { report: ReportSummary }) {
             kind="outlined"
             label="Dismiss"
             isBusy={dismissal.isPending}
-            onPress={dismissal.run}
+            onPress={dismissal.runAction}
           />
         </Column>
         <Column fill>

@@ -16,7 +16,7 @@ export function ReportSheet({ messageId, onClose }: { messageId: string; onClose
       actions={reportReasonSchema.options.map((reason) => ({
         icon: 'flag-outline',
         label: REPORT_REASON_LABELS[reason],
-        onPress: () => report.run(reason),
+        onPress: () => report.runAction(reason),
       }))}
     />
   );

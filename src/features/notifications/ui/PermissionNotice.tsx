@@ -19,7 +19,7 @@ export function PermissionNotice() {
       title="Notifications are off for Tagora"
       text="Your phone blocks them, so nothing below has any effect yet."
     >
-      <ActionButton label="Open system settings" onPress={openSettings.run} />
+      <ActionButton label="Open system settings" onPress={openSettings.runAction} />
     </Notice>
   );
 }

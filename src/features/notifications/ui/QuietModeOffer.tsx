@@ -25,7 +25,7 @@ export function QuietModeOffer({
       title="Keep it quiet"
       description={`With ${formatCount(memberCount, 'member')}, get alerts only for mentions and your interests.`}
       isOn={membership.notifyMode === 'mentions'}
-      onChange={setQuiet.run}
+      onChange={setQuiet.runAction}
     />
   );
 }

@@ -22,7 +22,7 @@ export function InterestToggles({ tags }: { tags: GroupTag[] }) {
             detail={formatNumber(useCount)}
             icon={isFollowed ? 'checkmark' : 'add'}
             kind={isFollowed ? 'filled' : 'quiet'}
-            onPress={() => toggle.run(tag)}
+            onPress={() => toggle.runAction(tag)}
           />
         );
       })}

@@ -52,12 +52,12 @@ export function TagSheet({ group, tag, onClose }: Props) {
         {
           icon: isFollowed ? 'remove-circle-outline' : 'sparkles-outline',
           label: isFollowed ? 'Remove from interests' : 'Add to interests',
-          onPress: toggleFollow.run,
+          onPress: toggleFollow.runAction,
         },
         {
           icon: isSilenced ? 'notifications-outline' : 'notifications-off-outline',
           label: isSilenced ? 'Unsilence' : 'Silence in this group',
-          onPress: toggleSilence.run,
+          onPress: toggleSilence.runAction,
         },
       ]}
     />

@@ -22,7 +22,7 @@ export function FollowButton({ messageId }: { messageId: string }) {
       label={isFollowing ? 'Following' : 'Follow'}
       isDisabled={isFollowing === undefined}
       isBusy={toggle.isPending}
-      onPress={toggle.run}
+      onPress={toggle.runAction}
     />
   );
 }

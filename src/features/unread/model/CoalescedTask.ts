@@ -5,7 +5,7 @@ import { REQUEST_TIMEOUT_MS } from '@/shared/api/requests';
 const MAX_BACKOFF_MS = 60_000;
 
 interface Options {
-  run: () => Promise<void>;
+  runTask: () => Promise<void>;
   delayMs: number;
   onError: (error: unknown) => void;
 }
@@ -37,11 +37,11 @@ export class CoalescedTask {
   }
 
   private async executeRun(): Promise<void> {
-    const { run, delayMs, onError } = this.options;
+    const { runTask, delayMs, onError } = this.options;
     this.isRequested = false;
     this.isRunning = true;
     try {
-      await withTimeout(run, REQUEST_TIMEOUT_MS);
+      await withTimeout(runTask, REQUEST_TIMEOUT_MS);
       this.failureCount = 0;
     } catch (error) {
       this.failureCount = isPermissionDenied(error) ? 0 : this.failureCount + 1;

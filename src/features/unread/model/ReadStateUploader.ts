@@ -24,7 +24,7 @@ export class ReadStateUploader {
 
   constructor(private readonly options: Options) {
     this.task = new CoalescedTask({
-      run: () => this.uploadIfNeeded(),
+      runTask: () => this.uploadIfNeeded(),
       delayMs: UPLOAD_DELAY_MS,
       onError: options.onError,
     });

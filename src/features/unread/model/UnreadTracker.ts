@@ -44,7 +44,7 @@ export class UnreadTracker {
     this.recountTask = new CoalescedTask({
       delayMs: RECOUNT_DELAY_MS,
       onError: options.onError,
-      run: async () => {
+      runTask: async () => {
         await Promise.all([
           this.recountScope('all'),
           this.recountScope('relevant'),
@@ -131,9 +131,16 @@ export class UnreadTracker {
 
   private async recountScope(scope: UnreadScope): Promise<void> {
     const feed = this.getFeed(scope);
-    if (feed) await this.passSeenMessages(scope, feed);
+    const seenCount = this.getSeenUnread(scope).length;
+    if (feed && seenCount > 0) {
+      await this.runIfChanged(`${scope}Seen`, [feed, this.getReadAt(scope), seenCount], () =>
+        this.passSeenMessages(scope, feed, seenCount),
+      );
+    }
     const readAt = this.getReadAt(scope);
-    const lastMessageId = this.store.getState().lastMessage?.id;
+    const state = this.store.getState();
+    // A new message cannot change a count that is at its cap.
+    const lastMessageId = state[`${scope}Count`] < UNREAD_COUNT_CAP ? state.lastMessage?.id : null;
     await this.runIfChanged(scope, [feed, readAt, lastMessageId], async () => {
       const canHaveUnread = feed !== null && this.hasMessagesAfter(readAt);
       const count = canHaveUnread ? await this.options.unreadGateway.countUnread(feed, readAt) : 0;
@@ -142,11 +149,9 @@ export class UnreadTracker {
   }
 
   /** Moves the cursor over messages seen in other views, up to the first one that was not seen. */
-  private async passSeenMessages(scope: UnreadScope, feed: Feed): Promise<void> {
+  private async passSeenMessages(scope: UnreadScope, feed: Feed, seenCount: number): Promise<void> {
     const { unreadGateway } = this.options;
     const readAt = this.getReadAt(scope);
-    const seenCount = this.getSeenUnread(scope).length;
-    if (seenCount === 0) return;
     const [oldestUnread] = await unreadGateway.fetchUnread(feed, readAt, 1);
     if (!oldestUnread || !this.seenById.has(oldestUnread.id)) return;
 

@@ -12,9 +12,9 @@ const UNTRACKED_GROUP = createGroupUnread(0);
 
 export function useGroupUnread<Value>(
   groupId: string,
-  select: (unread: GroupUnread) => Value,
+  selector: (unread: GroupUnread) => Value,
 ): Value {
-  return useUnreadStore(({ byGroupId }) => select(byGroupId[groupId] ?? UNTRACKED_GROUP));
+  return useUnreadStore(({ byGroupId }) => selector(byGroupId[groupId] ?? UNTRACKED_GROUP));
 }
 
 export function useUnreadByGroupId(): Record<string, GroupUnread> {

@@ -8,7 +8,7 @@ import { buildInput } from '../../support/buildMessage';
 import { seedTeam, seedUser } from '../../support/server';
 
 /** A team, plus `owner`: the plain member who owns the documents under test. */
-export async function seedWorld() {
+export async function seedScenario() {
   const team = await seedTeam({ channels: ['jobs'] });
   const [owner, formerMember] = await Promise.all([seedUser({ city: 'Pune' }), seedUser()]);
   await seedMembers(team.group, [owner]);
@@ -48,7 +48,7 @@ export function buildGig({ groupId }, poster) {
   };
 }
 
-/** An interest in the world's gig, whose poster is the creator. */
+/** An interest in the scenario's gig, whose poster is the creator. */
 export function buildGigInterest({ groupId, gigId, creator }, user) {
   return {
     gigId,
