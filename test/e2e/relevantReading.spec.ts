@@ -137,9 +137,18 @@ test('the 21st interest is refused with the reason', async ({ openApp }) => {
 async function seedTwoGroups(messageCount) {
   const { creator, member, group } = await seedChat();
   const otherGroup = await seedGroup(creator, { name: 'Type Club' });
-  await seedMembers(otherGroup, [member]);
-  for (const [index, text] of buildIdeas(messageCount).entries()) {
-    await seedMessages(index % 2 === 0 ? group : otherGroup, [{ author: creator, text }]);
+  const firstMs = Date.now() - messageCount;
+  const specs = buildIdeas(messageCount).map((text, index) => ({
+    author: creator,
+    text,
+    createdAt: new Date(firstMs + index),
+  }));
+  for (const [groupIndex, targetGroup] of [group, otherGroup].entries()) {
+    await seedMembers(targetGroup, [member], 'member', { joinedAt: new Date(firstMs - 1) });
+    await seedMessages(
+      targetGroup,
+      specs.filter((_, index) => index % 2 === groupIndex),
+    );
   }
   return member;
 }

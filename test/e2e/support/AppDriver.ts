@@ -68,7 +68,7 @@ export class AppDriver {
     await this.page.context().close();
   }
 
-  /** The emulator keeps re-running an abandoned page's listeners on every later write. */
+  /** The emulator otherwise keeps buffering results for the abandoned connection. */
   private async endListeners() {
     await this.reportConnectivity(true);
     await this.page.waitForTimeout(200);

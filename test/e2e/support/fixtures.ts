@@ -3,9 +3,21 @@ import { range } from 'es-toolkit';
 import { seedAccount } from '../../../dev/fixtures/accounts';
 import { seedGroup, seedMembers } from '../../../dev/fixtures/groups';
 import { seedMessages } from '../../../dev/fixtures/messages';
+import { collections } from '../../../functions/src/shared/database';
 import { AppDriver } from './AppDriver';
 
 export { expect };
+
+const seededGroupIds = [];
+
+/** A denial is what ends a closed page's listeners. The emulator re-runs them on every write. */
+function deleteSeededGroups() {
+  return Promise.all(
+    seededGroupIds
+      .splice(0)
+      .map((groupId) => collections.groups.doc(groupId).update({ deletedAt: new Date() })),
+  );
+}
 
 export const test = baseTest.extend({
   /** Opens the app in a new browser profile, signed in as `user` and inside `group` if given. */
@@ -28,6 +40,7 @@ export const test = baseTest.extend({
       return app;
     });
     await Promise.all(apps.map((app) => app.closeApp()));
+    await deleteSeededGroups();
     expect(pageErrors).toEqual([]);
   },
 });
@@ -53,6 +66,7 @@ export async function seedChat({
     channels: ['jobs'],
     ...groupFields,
   });
+  seededGroupIds.push(group.id);
   const postMessages = (entries) =>
     seedMessages(
       group,
