@@ -77,6 +77,16 @@ function findSmallTargets(page) {
     );
 }
 
+function findOverflowingMessages(page) {
+  return page
+    .getByTestId('message')
+    .evaluateAll((rows) =>
+      rows
+        .filter(({ scrollWidth, clientWidth }) => scrollWidth > clientWidth)
+        .map((row) => `Overflows: ${row.innerText}`),
+    );
+}
+
 async function findSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   return violations
@@ -107,7 +117,11 @@ for (const { width, colorScheme, loadContent } of CONFIGURATIONS) {
         await app.page.screenshot({ path: testInfo.outputPath(fileName) });
         expect
           .soft(
-            [...(await findSeriousViolations(app.page)), ...(await findSmallTargets(app.page))],
+            [
+              ...(await findSeriousViolations(app.page)),
+              ...(await findSmallTargets(app.page)),
+              ...(await findOverflowingMessages(app.page)),
+            ],
             name,
           )
           .toEqual([]);

@@ -63,7 +63,7 @@ export function MessageRow({ row }: { row: MessageRowData }) {
 }
 
 const useStyles = createStyleHook((palette) => ({
-  row: { flexDirection: 'row', paddingHorizontal: GUTTER, paddingVertical: 2 },
+  row: { paddingHorizontal: GUTTER, paddingVertical: 2 },
   runStart: { paddingTop: 10 },
   highlighted: { paddingBottom: 8, backgroundColor: palette.accentWash },
   ownRow: { alignItems: 'flex-end' },
