@@ -1,5 +1,5 @@
 import { deleteApp, getApps, initializeApp } from 'firebase/app';
-import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore';
+import { connectFirestoreEmulator, initializeFirestore, setLogLevel } from 'firebase/firestore';
 import { TEST_ENVIRONMENT } from '../../dev/environments';
 import { generateId } from '../../dev/fixtures/writes';
 import { getProvenClaims } from './server';
@@ -11,9 +11,9 @@ afterAll(() => Promise.all(getApps().map(deleteApp)));
 
 /** A client SDK instance that the rules see as `user`. A null `user` is signed out. */
 export function connectAs(user, port = TEST_ENVIRONMENT.ports.firestore) {
-  const firestore = getFirestore(
-    initializeApp({ projectId: process.env.GCLOUD_PROJECT }, generateId()),
-  );
+  const app = initializeApp({ projectId: process.env.GCLOUD_PROJECT }, generateId());
+  // Unlike a phone's XMLHttpRequest, xhr2 cannot stream, and listeners stall on it under load.
+  const firestore = initializeFirestore(app, { useFetchStreams: true });
   const mockUserToken = user
     ? { sub: user.id, ...(user.claims ?? getProvenClaims(user)) }
     : undefined;

@@ -6,7 +6,7 @@ import { ISOLATED_PROJECT_ID } from './projects';
 
 // The SDK ends a listen session with a beacon. Without it the emulator keeps the session forever.
 const navigator = { sendBeacon: (url) => Boolean(fetch(url, { method: 'POST' }).catch(() => {})) };
-Object.assign(globalThis, { navigator, XMLHttpRequest: NodeXmlHttpRequest });
+Object.assign(globalThis, { navigator, self: globalThis, XMLHttpRequest: NodeXmlHttpRequest });
 
 const { parameters, secrets } = getFunctionSettings(TEST_ENVIRONMENT);
 Object.assign(process.env, parameters, secrets);
