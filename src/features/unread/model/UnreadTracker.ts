@@ -45,11 +45,14 @@ export class UnreadTracker {
       delayMs: RECOUNT_DELAY_MS,
       onError: options.onError,
       runTask: async () => {
-        await Promise.all([
+        const queries = [
           this.recountScope('all'),
           this.recountScope('relevant'),
           this.refreshRetags(),
-        ]);
+        ];
+        // A query left running after another failed could overwrite the result of the retry.
+        await Promise.allSettled(queries);
+        await Promise.all(queries);
       },
     });
   }
