@@ -145,7 +145,9 @@ export class Timeline {
     if (!this.head) return;
     const generation = ++this.generation;
     const { range: shownRange, rangeVersion } = this.store.getState();
-    const extendedRange = shownRange && joinHead(shownRange, this.head);
+    // A shorter cached range is replaced: its list rests at the top and would load another page.
+    const isShownShorter = !shownRange || comparePositions(shownRange.start, this.head.start) > 0;
+    const extendedRange = isShownShorter ? null : joinHead(shownRange, this.head);
     let range = extendedRange ?? this.head;
     this.isOpening = true;
     try {
