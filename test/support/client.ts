@@ -10,10 +10,9 @@ setLogLevel('silent');
 afterAll(() => Promise.all(getApps().map(deleteApp)));
 
 /** A client SDK instance that the rules see as `user`. A null `user` is signed out. */
-export function connectAs(user, port = TEST_ENVIRONMENT.ports.firestore) {
+export function connectAs(user, port = TEST_ENVIRONMENT.ports.firestore, settings = {}) {
   const app = initializeApp({ projectId: process.env.GCLOUD_PROJECT }, generateId());
-  // Unlike a phone's XMLHttpRequest, xhr2 cannot stream, and listeners stall on it under load.
-  const firestore = initializeFirestore(app, { useFetchStreams: true });
+  const firestore = initializeFirestore(app, settings);
   const mockUserToken = user
     ? { sub: user.id, ...(user.claims ?? getProvenClaims(user)) }
     : undefined;
