@@ -8,7 +8,7 @@ async function fetchIndexUsage(projectId) {
   const response = await fetch(
     `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/${project}:indexUsage?database=${project}/databases/(default)`,
   );
-  const { reports } = await response.json();
+  const { reports = [] } = await response.json();
   return reports.map(({ index }) => ({
     collectionGroup: index.name.split('/').at(-3),
     fields: index.fields.filter(({ fieldPath }) => fieldPath !== '__name__'),
@@ -37,5 +37,5 @@ runScript(async () => {
   );
   for (const index of missing) console.error(`firestore.indexes.json lacks ${index}`);
   console.log(`indexes: ${required.size - missing.length} passed, ${missing.length} failed`);
-  return missing.length > 0 ? 1 : 0;
+  return missing.length > 0 || required.size === 0 ? 1 : 0;
 });
