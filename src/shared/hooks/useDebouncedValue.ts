@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 
-const DEBOUNCE_MS = 250;
+export const TYPING_PAUSE_MS = 250;
 
 /** Follows `value` once typing pauses, so that a search does not call the server per keystroke. */
 export function useDebouncedValue<Value>(value: Value): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), DEBOUNCE_MS);
+    const timer = setTimeout(() => setDebouncedValue(value), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
   }, [value]);
   return debouncedValue;

@@ -1,9 +1,10 @@
 import { markMentions, type Mention } from '@domain/mentions';
-import type { MessageInput } from '@domain/message';
+import { validateMessageLimits, type MessageInput } from '@domain/message';
 import type { MessagingClient } from '@/features/messages';
 import { showToast } from '@/shared/ui';
 import { reportError } from '@/shared/utils/reportError';
 import { EMPTY_DRAFT, getDraft, getDraftKey, saveDraft, type Draft } from './draftStore';
+import { findEditEnd } from './findEditEnd';
 
 // These read the draft from its store, so the handlers that call them survive a keystroke.
 
@@ -16,9 +17,25 @@ export interface Insertion {
   mention?: Mention;
 }
 
-export function prepareContent(draft: Draft): Pick<MessageInput, 'text' | 'mentions'> {
+function prepareContent(draft: Draft): Pick<MessageInput, 'text' | 'mentions'> {
   const { text, userIds } = markMentions(draft.text, draft.mentions);
   return { text: text.trim(), mentions: userIds };
+}
+
+export function inspectDraft(draft: Draft): { length: number; limitError: string | null } {
+  const { text, mentions } = prepareContent(draft);
+  return { length: text.length, limitError: validateMessageLimits(text, mentions) };
+}
+
+export function changeDraftText(draftKey: string, text: string): void {
+  const draft = getDraft(draftKey);
+  // The selection event comes separately, and after a paste it may not come at all.
+  saveDraft(draftKey, { ...draft, text, cursorIndex: findEditEnd(draft.text, text) });
+}
+
+export function moveDraftCursor(draftKey: string, cursorIndex: number): void {
+  const draft = getDraft(draftKey);
+  if (cursorIndex !== draft.cursorIndex) saveDraft(draftKey, { ...draft, cursorIndex });
 }
 
 /** Returns the cursor index after the inserted word. */
@@ -26,7 +43,11 @@ export function insertIntoDraft(draftKey: string, { word, span, mention }: Inser
   const { text, mentions } = getDraft(draftKey);
   const head = `${span ? text.slice(0, span.start) : `${text.trimEnd()} `}${word} `;
   const tail = span ? text.slice(span.end).replace(/^ /, '') : '';
-  saveDraft(draftKey, { text: head + tail, mentions: mention ? [mention, ...mentions] : mentions });
+  saveDraft(draftKey, {
+    text: head + tail,
+    mentions: mention ? [mention, ...mentions] : mentions,
+    cursorIndex: head.length,
+  });
   return head.length;
 }
 

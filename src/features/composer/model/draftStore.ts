@@ -1,15 +1,22 @@
-import { omit, omitBy } from 'es-toolkit';
+import { debounce, omit, omitBy } from 'es-toolkit';
+import { useEffect, useState } from 'react';
 import { z } from 'zod';
 import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { mentionSchema } from '@domain/mentions';
 import { subscribeToGroupRemoval } from '@/features/groups';
+import { TYPING_PAUSE_MS } from '@/shared/hooks/useDebouncedValue';
 import type { UserSession } from '@/shared/session/UserSession';
 import { persistStore } from '@/shared/storage/persistStore';
 
-const draftSchema = z.object({ text: z.string(), mentions: z.array(mentionSchema) });
+const draftSchema = z.object({
+  text: z.string(),
+  mentions: z.array(mentionSchema),
+  cursorIndex: z.int().default(0),
+});
 export type Draft = z.infer<typeof draftSchema>;
 
-export const EMPTY_DRAFT: Draft = { text: '', mentions: [] };
+export const EMPTY_DRAFT: Draft = { text: '', mentions: [], cursorIndex: 0 };
 
 const draftsSchema = z.record(z.string(), draftSchema.optional());
 
@@ -33,8 +40,23 @@ export async function restoreDrafts(session: UserSession): Promise<void> {
   );
 }
 
-export function useDraft(draftKey: string): Draft {
-  return useDraftStore((drafts) => drafts[draftKey] ?? EMPTY_DRAFT);
+/** The selected values are compared shallowly. */
+export function useDraft<Value>(draftKey: string, selector: (draft: Draft) => Value): Value {
+  return useDraftStore(useShallow((drafts) => selector(drafts[draftKey] ?? EMPTY_DRAFT)));
+}
+
+/** The draft's text as of the last pause in typing. Keystrokes before it cause no render. */
+export function useSettledText(draftKey: string): string {
+  const [text, setText] = useState(getDraft(draftKey).text);
+  useEffect(() => {
+    const updateText = debounce(() => setText(getDraft(draftKey).text), TYPING_PAUSE_MS);
+    const unsubscribe = useDraftStore.subscribe(updateText);
+    return () => {
+      unsubscribe();
+      updateText.cancel();
+    };
+  }, [draftKey]);
+  return text;
 }
 
 export function getDraft(draftKey: string): Draft {

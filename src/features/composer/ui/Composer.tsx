@@ -1,11 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { useChannels } from '@/features/groups';
 import { ThemedText } from '@/shared/ui';
-import type { ComposerOptions } from '../model/useComposer';
 import { ChannelPicker } from './ChannelPicker';
-import { MessageEditor } from './MessageEditor';
+import { MessageEditor, type MessageEditorProps } from './MessageEditor';
 
-interface Props extends Omit<ComposerOptions, 'channelId'> {
+interface Props extends Omit<MessageEditorProps, 'channelId' | 'channelPicker'> {
   /** Undefined while the channels are loading. */
   channelId: string | undefined;
   onSelectChannel?: (channelId: string) => void;

@@ -1,11 +1,12 @@
 import { useMemo, type ReactNode } from 'react';
 import { LIMITS } from '@domain/limits';
-import type { MentionSearch } from '@domain/mentions';
-import { buildStemIndex, suggestTags } from '@domain/tagDirectory';
-import { parseTags, type HashWord } from '@domain/tags';
+import { findMentionAtCursor } from '@domain/mentions';
+import { buildStemIndex, findHashWordAtCursor, suggestTags } from '@domain/tagDirectory';
+import { parseTags } from '@domain/tags';
 import { useTagDirectory } from '@/features/tags';
 import { Chip, ChipRow } from '@/shared/ui';
 import type { Insertion } from '../model/composerCommands';
+import { useDraft, useSettledText } from '../model/draftStore';
 import { findTagCompletions, useMentionCompletions } from '../model/useCompletions';
 import { ReachPill } from './ReachPill';
 
@@ -13,22 +14,23 @@ const MAX_SUGGESTIONS = 4;
 
 interface Props {
   groupId: string;
+  draftKey: string;
   /** False for a member who only reads, and so needs no tag directory. */
   isWriting: boolean;
-  /** The draft as of the last pause in typing. */
-  settledText: string;
-  /** What is being typed at the cursor, if it is a tag or a mention. */
-  hashWord: HashWord | undefined;
-  mentionSearch: MentionSearch | undefined;
   /** Hidden while there are completions, which need the space. */
   channelPicker: ReactNode;
   onInsert: (insertion: Insertion) => void;
 }
 
 /** One row of fixed height, so that suggestions never move the messages above it. */
-export function ComposerToolbar(props: Props) {
-  const { groupId, isWriting, settledText, hashWord, mentionSearch, channelPicker, onInsert } =
-    props;
+export function ComposerToolbar({ groupId, draftKey, isWriting, channelPicker, onInsert }: Props) {
+  const settledText = useSettledText(draftKey);
+  const hashWord = useDraft(draftKey, ({ text, cursorIndex }) =>
+    findHashWordAtCursor(text, cursorIndex),
+  );
+  const mentionSearch = useDraft(draftKey, ({ text, cursorIndex, mentions }) =>
+    findMentionAtCursor(text, cursorIndex, mentions),
+  );
   const { tags: directory } = useTagDirectory(groupId, isWriting);
   const mentionCompletions = useMentionCompletions(groupId, mentionSearch);
   const stemIndex = useMemo(() => buildStemIndex(directory), [directory]);

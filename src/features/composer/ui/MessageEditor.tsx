@@ -1,122 +1,58 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { Platform, TextInput, View } from 'react-native';
-import { LIMITS } from '@domain/limits';
-import { findMentionAtCursor } from '@domain/mentions';
-import { findHashWordAtCursor } from '@domain/tagDirectory';
-import { formatNumber } from '@domain/text';
-import { useDebouncedValue } from '@/shared/hooks/useDebouncedValue';
-import { createStyleHook, GUTTER, RADII, TOUCH_TARGET, usePalette } from '@/shared/theme';
-import { Column, FieldError, Icon, Row, ThemedText, Touchable } from '@/shared/ui';
-import { useComposer, type ComposerOptions } from '../model/useComposer';
+import { StyleSheet, View } from 'react-native';
+import type { MessageInput } from '@domain/message';
+import { useMessaging } from '@/features/messages';
+import { GUTTER } from '@/shared/theme';
+import { Row } from '@/shared/ui';
+import { insertIntoDraft, queueDraft, type Destination } from '../model/composerCommands';
+import { getDraftKey } from '../model/draftStore';
 import { ComposerToolbar } from './ComposerToolbar';
+import { DraftInput, type DraftInputHandle } from './DraftInput';
+import { LimitNotice } from './LimitNotice';
+import { SendButton } from './SendButton';
 
-const COUNTER_THRESHOLD = LIMITS.messageLength - 400;
+export interface MessageEditorProps extends Destination {
+  channelPicker: ReactNode;
+  onQueued?: (input: MessageInput) => void;
+}
 
-export function MessageEditor({
-  channelPicker,
-  ...options
-}: ComposerOptions & { channelPicker: ReactNode }) {
-  const styles = useStyles();
-  const palette = usePalette();
-  const inputRef = useRef<TextInput>(null);
-  const {
-    draft,
-    cursorIndex,
-    forcedSelection,
-    canSend,
-    limitError,
-    messageLength,
-    changeText,
-    moveCursor,
-    insertWord,
-    sendDraft,
-  } = useComposer(options);
-  const settledText = useDebouncedValue(draft.text);
+/** Each part selects what it needs from the draft, so most keystrokes render only the input. */
+export function MessageEditor({ channelPicker, onQueued, ...destination }: MessageEditorProps) {
+  const { groupId, parentId } = destination;
+  const messaging = useMessaging();
+  const inputRef = useRef<DraftInputHandle>(null);
   const [wasFocused, setWasFocused] = useState(false);
-  const label = options.parentId === null ? 'Message' : 'Reply';
-  // A native multiline input grows with its text. A textarea needs its row count.
-  const rowCount =
-    Platform.OS === 'web'
-      ? draft.text.split('\n').length + Math.floor(draft.text.length / 36)
-      : undefined;
+  const draftKey = getDraftKey(groupId, parentId);
+
+  async function sendDraft() {
+    const input = await queueDraft(messaging, destination);
+    if (input) onQueued?.(input);
+  }
+
   return (
     <View style={styles.editor}>
       <ComposerToolbar
-        groupId={options.groupId}
+        groupId={groupId}
+        draftKey={draftKey}
         isWriting={wasFocused}
-        settledText={settledText}
-        hashWord={findHashWordAtCursor(draft.text, cursorIndex)}
-        mentionSearch={findMentionAtCursor(draft.text, cursorIndex, draft.mentions)}
         channelPicker={channelPicker}
-        onInsert={(insertion) => {
-          insertWord(insertion);
-          inputRef.current?.focus();
-        }}
+        onInsert={(insertion) => inputRef.current?.focusAt(insertIntoDraft(draftKey, insertion))}
       />
       <Row gap={10} style={styles.row}>
-        <TextInput
+        <DraftInput
           ref={inputRef}
-          multiline
-          numberOfLines={rowCount}
-          aria-label={label}
-          placeholder={`${label}, # to tag it`}
-          placeholderTextColor={palette.muted}
-          value={draft.text}
-          selection={forcedSelection}
+          draftKey={draftKey}
+          label={parentId === null ? 'Message' : 'Reply'}
           onFocus={() => setWasFocused(true)}
-          onChangeText={changeText}
-          onSelectionChange={(event) => moveCursor(event.nativeEvent.selection.end)}
-          style={styles.input}
         />
-        <Touchable
-          aria-label="Send"
-          disabled={!canSend}
-          onPress={sendDraft}
-          style={[styles.send, canSend && styles.enabledSend]}
-        >
-          <Icon name="arrow-up" size={20} color={canSend ? 'onFill' : 'inactiveInk'} />
-        </Touchable>
+        <SendButton draftKey={draftKey} onPress={sendDraft} />
       </Row>
-      {(limitError !== null || messageLength >= COUNTER_THRESHOLD) && (
-        <Row style={styles.row}>
-          <Column fill>
-            <FieldError>{limitError}</FieldError>
-          </Column>
-          <ThemedText
-            variant="meta"
-            color="muted"
-          >{`${formatNumber(messageLength)}/${formatNumber(LIMITS.messageLength)}`}</ThemedText>
-        </Row>
-      )}
+      <LimitNotice draftKey={draftKey} />
     </View>
   );
 }
 
-const useStyles = createStyleHook((palette) => ({
+const styles = StyleSheet.create({
   editor: { gap: 2, paddingTop: 2, paddingBottom: 10 },
   row: { alignItems: 'flex-end', paddingHorizontal: GUTTER },
-  input: {
-    flex: 1,
-    minHeight: TOUCH_TARGET,
-    maxHeight: 104,
-    paddingHorizontal: 16,
-    paddingVertical: 11,
-    borderWidth: 1,
-    borderRadius: TOUCH_TARGET / 2,
-    borderColor: palette.inputOutline,
-    backgroundColor: palette.faintFill,
-    color: palette.ink,
-    fontSize: 15,
-    lineHeight: 20,
-    outlineColor: palette.accent,
-  },
-  send: {
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.round,
-    backgroundColor: palette.inactiveFill,
-  },
-  enabledSend: { backgroundColor: palette.accent },
-}));
+});
