@@ -38,3 +38,6 @@ export const PAGE_SIZES = {
 
 /** Unread counts stop at this value, which is displayed as "99+". */
 export const UNREAD_COUNT_CAP = 100;
+
+/** A write is dated before it commits, so it can appear this long after a later-dated one. */
+export const MAX_COMMIT_LAG_MS = 5000;

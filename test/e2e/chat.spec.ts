@@ -60,6 +60,21 @@ test('a draft survives a restart', async ({ openApp }) => {
   await expect(app.getByRole('textbox', 'Message')).toHaveValue('Half a thought');
 });
 
+test('a draft stored without a cursor index opens whole', async ({ openApp }) => {
+  const { member, group } = await seedChat();
+  const app = await openApp(member);
+  await app.page.evaluate(
+    ([key, drafts]) => localStorage.setItem(key, JSON.stringify(drafts)),
+    [
+      `tagora:v1:user:${member.id}:drafts`,
+      { [`${group.id}/`]: { text: 'From 1.0.0', mentions: [] } },
+    ],
+  );
+  await app.restartApp();
+  await app.openGroup(group);
+  await expect(app.getByRole('textbox', 'Message')).toHaveValue('From 1.0.0');
+});
+
 test('text over 4,000 characters is kept but cannot be sent', async ({ openApp }) => {
   const { member, group } = await seedChat();
   const app = await openApp(member, group);
@@ -127,6 +142,16 @@ for (const count of [30, 70]) {
     await expect(app.getByRole('tab', 'All')).toBeVisible();
   });
 }
+
+test('a burst that is too large to follow offers the jump button', async ({ openApp }) => {
+  const { member, group, postMessages } = await seedChat({ read: buildNotes(20) });
+  const app = await openApp(member, group);
+  await expect(app.getMessage('Note 20')).toBeInViewport();
+  await app.waitUntilSettled();
+  await postMessages(buildNotes(30, 'Burst'));
+  await app.tapButton('Jump to latest');
+  await expect(app.getMessage('Burst 30')).toBeInViewport();
+});
 
 test('Mark all read clears the counts on another device too', async ({ openApp }) => {
   const { member } = await seedChat({ unread: ['One', 'Two #design'] });

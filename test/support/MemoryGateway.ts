@@ -23,7 +23,7 @@ export class MemoryGateway {
   }
 
   changeMessage(index, change) {
-    this.messages[index] = { ...this.messages[index], ...change, changedAt: ++this.clock };
+    this.messages[index] = { ...this.messages[index], changedAt: ++this.clock, ...change };
   }
 
   notifyListeners() {
@@ -48,22 +48,37 @@ export class MemoryGateway {
   }
 
   subscribeToHead(feed, count, observer) {
-    return this.addListener(() => observer.next(this.selectFeed(feed).slice(-count)));
-  }
-
-  subscribeToChanges(groupId, since, count, observer) {
-    return this.addListener(() => {
-      const changes = this.messages.filter(
-        (message) =>
-          message.groupId === groupId && message.changedAt !== null && message.changedAt >= since,
-      );
-      observer.next(
-        changes.sort((first, second) => second.changedAt - first.changedAt).slice(0, count),
-      );
+    return this.addListener(observer, () => {
+      // Stops at a full head, so that a benchmark is not charged for scanning the history.
+      const head = [];
+      for (let index = this.messages.length - 1; index >= 0 && head.length < count; index--) {
+        if (matchesFeed(feed, this.messages[index])) head.unshift(this.messages[index]);
+      }
+      return head;
     });
   }
 
-  private addListener(emitSnapshot) {
+  subscribeToChanges(groupId, since, count, observer) {
+    return this.addListener(observer, () =>
+      this.messages
+        .filter(({ changedAt }) => changedAt !== null && changedAt >= since)
+        .filter((message) => message.groupId === groupId)
+        .sort((first, second) => second.changedAt - first.changedAt)
+        .slice(0, count),
+    );
+  }
+
+  /** Like Firestore, emits only when the result has changed. */
+  private addListener(observer, runQuery) {
+    let previous;
+    function emitSnapshot() {
+      const result = runQuery();
+      const isUnchanged =
+        result.length === previous?.length &&
+        result.every((message, index) => message === previous[index]);
+      previous = result;
+      if (!isUnchanged) observer.next(result);
+    }
     this.listeners.add(emitSnapshot);
     Promise.resolve().then(
       () => this.isOnline && this.listeners.has(emitSnapshot) && emitSnapshot(),

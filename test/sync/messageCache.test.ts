@@ -53,6 +53,16 @@ test('deleted text leaves the stored pages of feeds that are not open', async ()
   expect(getStoredText()).not.toContain('secret');
 });
 
+test('a deletion that commits after a later-dated change still reaches the stored pages', async () => {
+  addMessages(['secret', 'other']);
+  phone.server.changeMessage(1, { pinned: true, changedAt: 9_000_000 });
+  await visitFeed({ kind: 'all' });
+  await phone.launchApp();
+  phone.server.changeMessage(0, { text: '', deletedAt: 9, changedAt: 8_000_000 });
+  await visitFeed({ kind: 'pinned' });
+  expect(getStoredText()).not.toContain('secret');
+});
+
 test('purging a group removes its stored messages', async () => {
   addMessages(['secret']);
   await visitFeed({ kind: 'all' });

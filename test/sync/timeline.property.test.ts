@@ -3,16 +3,15 @@ import fc from 'fast-check';
 import { comparePositions } from '@domain/message';
 import { hasOlderMessages } from '@/features/messages/model/messageRange';
 import { buildInput, buildMessage } from '../support/buildMessage';
+import { createStepsArbitrary, pickItem, TAG_SETS } from './support/scenarios';
 import { SimulatedPhone } from './support/SimulatedPhone';
 
-const TAG_SETS = [[], ['design'], ['sales'], ['design', 'sales']];
 const FEEDS = [
   { kind: 'all' },
   { kind: 'tags', tags: ['design'] },
   { kind: 'tags', tags: ['design', 'sales'] },
 ];
 const SEND_FAULTS = ['reject', 'stall', 'loseAcknowledgement'];
-const pickItem = (items, value) => items[value % items.length];
 
 /** Each step takes the phone and one random natural number. */
 const STEPS = {
@@ -62,11 +61,6 @@ const STEPS = {
   advanceTime: (_, value) => jest.advanceTimersByTimeAsync(value % 1500),
 };
 
-const stepsArbitrary = fc.array(fc.tuple(fc.constantFrom(...Object.keys(STEPS)), fc.nat(10_000)), {
-  maxLength: 120,
-  size: 'max',
-});
-
 async function runScenario(steps) {
   const phone = Object.assign(new SimulatedPhone(), { sentTexts: [] });
   await phone.launchApp();
@@ -87,7 +81,9 @@ async function loadEveryPage(phone) {
 
 function checkScenarios(assertion) {
   return fc.assert(
-    fc.asyncProperty(stepsArbitrary, async (steps) => assertion(await runScenario(steps))),
+    fc.asyncProperty(createStepsArbitrary(STEPS), async (steps) =>
+      assertion(await runScenario(steps)),
+    ),
     { numRuns: 400 },
   );
 }

@@ -28,7 +28,7 @@ export function AccountScreen() {
     <ScrollScreen isRoot title="Profile">
       <Panel kind="raised">
         <Row gap={12}>
-          <Avatar isFilled name={displayName} size={56} />
+          <Avatar isFilled name={displayName} size="profile" />
           <Column fill>
             <ThemedText variant="title">{displayName}</ThemedText>
             <ThemedText variant="caption" color="muted">

@@ -1,8 +1,7 @@
-import { orderBy } from 'es-toolkit';
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { NoGroupsState, useJoinedGroups, type JoinedGroup } from '@/features/groups';
-import { markGroupRead, useTotalUnread, useUnreadByGroupId } from '@/features/unread';
+import { markGroupRead, useGroupsByActivity, useTotalUnread } from '@/features/unread';
 import { useStackNavigation } from '@/shared/navigation/routes';
 import {
   ActionButton,
@@ -16,12 +15,9 @@ import {
 import { GroupRow } from './ui/GroupRow';
 
 function GroupList({ groups }: { groups: JoinedGroup[] }) {
-  const unreadByGroupId = useUnreadByGroupId();
-  const getLastActivity = ({ id, membership }: JoinedGroup) =>
-    Math.max(unreadByGroupId[id]?.lastMessage?.createdAt ?? 0, membership.joinedAt);
   return (
     <FlatList
-      data={orderBy(groups, [getLastActivity], ['desc'])}
+      data={useGroupsByActivity(groups)}
       renderItem={({ item }) => <GroupRow group={item} />}
       contentContainerStyle={styles.list}
     />

@@ -20,7 +20,7 @@ export function GroupSettingsScreen({ navigation, group }: GroupScreenProps<'Gro
     <ScrollScreen title="Group settings">
       <Panel kind="raised">
         <Row gap={12}>
-          <Avatar isFilled name={group.name} size={56} />
+          <Avatar isFilled name={group.name} size="profile" />
           <Column fill gap={4}>
             <ThemedText variant="title">{group.name}</ThemedText>
             <Row wrap>

@@ -32,7 +32,7 @@ export function MembersScreen({ group }: GroupScreenProps<'Members'>) {
       <ListRow
         title={isSelf ? `${displayName} (you)` : displayName}
         description={member.whitelistEmail}
-        leading={<Avatar name={displayName} size={40} />}
+        leading={<Avatar name={displayName} size="member" />}
         trailing={
           <>
             <RolePill role={role} />

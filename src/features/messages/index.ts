@@ -4,6 +4,7 @@ export {
   useLiveMessage,
   useMessaging,
   useOutgoingMessages,
+  useSendJobs,
   useTimeline,
   type OutgoingMessage,
 } from './model/hooks';

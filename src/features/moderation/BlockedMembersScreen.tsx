@@ -21,7 +21,7 @@ export function BlockedMembersScreen() {
         <ListRow
           key={blockedId}
           title={blockedName}
-          leading={<Avatar name={blockedName} size={40} />}
+          leading={<Avatar name={blockedName} size="member" />}
           trailing={
             <ActionButton
               size="small"

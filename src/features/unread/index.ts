@@ -1,3 +1,10 @@
-export { getReadAt, useGroupUnread, useTotalUnread, useUnreadByGroupId } from './model/unreadStore';
-export { markGroupRead, markSeen, startUnreadSync } from './model/unreadSync';
+export {
+  getReadAt,
+  getUnreadByGroupId,
+  useGroupsByActivity,
+  useGroupUnread,
+  useTotalUnread,
+} from './model/unreadStore';
+export { markGroupRead, startUnreadSync } from './model/unreadSync';
+export { useSeenReporter } from './model/useSeenReporter';
 export { NewlyTaggedStrip } from './ui/NewlyTaggedStrip';

@@ -8,8 +8,12 @@ export function requireConnection(): void {
   if (!onlineManager.isOnline()) throw new OfflineError();
 }
 
+export function runWithDeadline<Result>(sendRequest: () => Promise<Result>): Promise<Result> {
+  return withTimeout(sendRequest, REQUEST_TIMEOUT_MS);
+}
+
 /** Firestore holds a write indefinitely while it is unreachable. This makes it reject instead. */
 export async function runWrite(sendWrite: () => Promise<unknown>): Promise<void> {
   requireConnection();
-  await withTimeout(sendWrite, REQUEST_TIMEOUT_MS);
+  await runWithDeadline(sendWrite);
 }

@@ -1,41 +1,51 @@
-import { sum } from 'es-toolkit';
-import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
-import { RADII, usePalette, type Hue } from '../theme';
+import { mapValues, sum } from 'es-toolkit';
+import { StyleSheet, Text, type TextStyle } from 'react-native';
+import { createStyleHook, RADII } from '../theme';
 
-const HUES: Hue[] = ['orange', 'green', 'amber', 'blue'];
+const DIAMETERS = { card: 24, reply: 32, chat: 38, member: 40, list: 48, profile: 56, hero: 72 };
+const HUES = ['orange', 'green', 'amber', 'blue'] as const;
 
 interface Props {
   name: string;
-  size: number;
+  size: keyof typeof DIAMETERS;
   /** White on orange, for groups and the user. Other people get a stable tint from their name. */
   isFilled?: boolean;
-  style?: ViewStyle;
+  style?: TextStyle;
 }
 
-function getHue(name: string): Hue {
+function getHue(name: string) {
   const checksum = sum([...name].map((character) => character.charCodeAt(0)));
   return HUES[checksum % HUES.length] ?? 'orange';
 }
 
 export function Avatar({ name, size, isFilled, style }: Props) {
-  const palette = usePalette();
-  const hue = getHue(name);
+  const styles = useStyles();
   const [initial = '?'] = name;
-  const backgroundColor = isFilled ? palette.accentFill : palette[`${hue}Tint`];
-  const color = isFilled ? palette.onFill : palette[hue];
   return (
-    <View
+    <Text
       aria-hidden
-      style={[styles.circle, { width: size, height: size, backgroundColor }, style]}
+      allowFontScaling={false}
+      style={[styles.circle, sizeStyles[size], styles[isFilled ? 'filled' : getHue(name)], style]}
     >
-      <Text allowFontScaling={false} style={[styles.initial, { color, fontSize: size * 0.4 }]}>
-        {initial.toUpperCase()}
-      </Text>
-    </View>
+      {initial.toUpperCase()}
+    </Text>
   );
 }
 
-const styles = StyleSheet.create({
-  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.round },
-  initial: { fontWeight: '700' },
-});
+const sizeStyles = StyleSheet.create(
+  mapValues(DIAMETERS, (diameter) => ({
+    width: diameter,
+    height: diameter,
+    lineHeight: diameter,
+    fontSize: diameter * 0.4,
+  })),
+);
+
+const useStyles = createStyleHook((palette) => ({
+  circle: { flexShrink: 0, borderRadius: RADII.round, textAlign: 'center', fontWeight: '700' },
+  filled: { color: palette.onFill, backgroundColor: palette.accentFill },
+  orange: { color: palette.orange, backgroundColor: palette.orangeTint },
+  green: { color: palette.green, backgroundColor: palette.greenTint },
+  amber: { color: palette.amber, backgroundColor: palette.amberTint },
+  blue: { color: palette.blue, backgroundColor: palette.blueTint },
+}));

@@ -1,13 +1,13 @@
 import { formatCount } from '@domain/text';
 import { signOutAndErase } from '@/features/auth';
-import { useOutgoingMessages } from '@/features/messages';
+import { useSendJobs } from '@/features/messages';
 import { useAction } from '@/shared/hooks/useAction';
 import { useUserSession } from '@/shared/session/UserSession';
 import { OptionRow, requestConfirmation } from '@/shared/ui';
 
 export function SignOutRow() {
   const session = useUserSession();
-  const unsentCount = useOutgoingMessages().filter(({ job }) => job.status !== 'sent').length;
+  const unsentCount = useSendJobs().filter(({ status }) => status !== 'sent').length;
   const signOut = useAction(() => signOutAndErase(session));
 
   function confirmSignOut() {

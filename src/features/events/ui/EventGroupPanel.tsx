@@ -42,7 +42,7 @@ export function EventGroupPanel({
   return (
     <Panel testID="event-group">
       <Row gap={12}>
-        <Avatar isFilled={role !== null} name={name} size={40} />
+        <Avatar isFilled={role !== null} name={name} size="member" />
         <Column fill gap={4}>
           <ThemedText variant="title">{name}</ThemedText>
           <Row>

@@ -3,7 +3,7 @@ import type { Message } from '@domain/message';
 import { createRequiredContext } from '@/shared/utils/createRequiredContext';
 import type { MessageRowData } from './feedRows';
 
-interface RowContextValue {
+export interface RowContextValue {
   userId: string;
   channels: Channel[];
   /** Where a row names its channel: beside the sender, in a link to its context, or nowhere. */

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { hasOlderMessages } from '@/features/messages';
 import type { PageDirection } from '@/shared/services/MessageGateway';
 import { Column, ErrorState, LoadingState } from '@/shared/ui';
+import { useEndFollowing } from '../model/useEndFollowing';
 import { useFeed, type FeedOptions } from '../model/useFeed';
 import { JumpToLatestButton } from './JumpToLatestButton';
 import { FeedStart, PageEdge } from './markers';
@@ -25,7 +26,7 @@ export function FeedList({
     useFeed(options);
   const { range, rangeVersion, hasNewer, isSynced, pageStatus, error } = state;
   const listRef = useRef<MessageListHandle>(null);
-  const [isEndVisible, setIsEndVisible] = useState(true);
+  const { isFollowing, isAwayFromEnd, setVisibleEndKey } = useEndFollowing(rows, hasNewer);
   const hasOlder = range === null || hasOlderMessages(range);
 
   function jumpToLatest() {
@@ -79,21 +80,22 @@ export function FeedList({
         key={`${rangeVersion}:${state.target?.id}`}
         ref={listRef}
         rows={rows}
-        hasNewer={hasNewer}
+        isFollowing={isFollowing}
         isTopAligned={isTopAligned}
         initialRowKey={initialRowKey}
         header={renderHeader()}
         footer={renderFooter()}
         onEdgeReached={loadPage}
-        onVisibleRowsChange={(visibleRows, isLastRowVisible) => {
+        onVisibleRowsChange={(visibleRows, endKey) => {
           handleVisibleRows(visibleRows);
-          setIsEndVisible(isLastRowVisible);
+          setVisibleEndKey(endKey);
+          if (endKey !== null) timeline.trimOlderMessages();
         }}
       />
       <JumpToLatestButton
         groupId={options.feed.groupId}
         scope={options.readScope}
-        isAwayFromEnd={hasNewer || !isEndVisible}
+        isAwayFromEnd={isAwayFromEnd}
         onPress={jumpToLatest}
       />
     </Column>

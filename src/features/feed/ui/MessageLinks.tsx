@@ -22,7 +22,7 @@ function FailedSendLinks({ job }: { job: SendJob }) {
       .catch(() => showToast('Free some storage, then retry.'));
   }
   return (
-    <Row wrap gap={16} style={styles.links}>
+    <>
       <ThemedText role="alert" variant="caption" color="red">
         {describeFailure(job, isChannelArchived)}
       </ThemedText>
@@ -33,24 +33,26 @@ function FailedSendLinks({ job }: { job: SendJob }) {
         color="muted"
         onPress={() => queue.removeJobs(({ clientId }) => clientId === job.clientId)}
       />
-    </Row>
+    </>
   );
 }
 
-/** The links beneath a message: to its context and its replies, or the choices after a failure. */
-export function MessageLinks({
-  row: { message, job },
-  channelName,
-}: {
+interface Props {
   row: MessageRowData;
   channelName: string;
-}) {
+  isOwn: boolean;
+}
+
+/** The links beneath a message: to its context and its replies, or the choices after a failure. */
+export function MessageLinks({ row: { message, job }, channelName, isOwn }: Props) {
   const { channelLabel, openContext, openThread } = useRowContext();
-  if (job) return job.status === 'failed' ? <FailedSendLinks job={job} /> : null;
-  if (channelLabel !== 'contextLink' && message.replyCount === 0) return null;
+  const hasFailed = job?.status === 'failed';
+  const hasContextLink = !job && channelLabel === 'contextLink';
+  if (!hasFailed && !hasContextLink && message.replyCount === 0) return null;
   return (
-    <Row wrap gap={16} style={styles.links}>
-      {channelLabel === 'contextLink' && (
+    <Row wrap gap={16} style={[styles.links, isOwn && styles.ownLinks]}>
+      {hasFailed && <FailedSendLinks job={job} />}
+      {hasContextLink && (
         <RowLink
           icon="chatbubbles-outline"
           label={`${channelName} · Show in context`}
@@ -70,4 +72,7 @@ export function MessageLinks({
   );
 }
 
-const styles = StyleSheet.create({ links: { maxWidth: '100%', paddingHorizontal: 4 } });
+const styles = StyleSheet.create({
+  links: { width: '100%', paddingHorizontal: 4 },
+  ownLinks: { justifyContent: 'flex-end' },
+});

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import type { PageDirection } from '@/shared/services/MessageGateway';
 import { LIST_KEYBOARD_PROPS } from '@/shared/ui';
 import { areRowsEqual, type FeedRow } from '../model/feedRows';
-import { useEndFollowing } from '../model/useEndFollowing';
 import { DayMarker, UnreadDivider } from './markers';
 import { MessageRow } from './MessageRow';
 
@@ -18,7 +17,8 @@ export interface MessageListHandle {
 interface Props {
   ref: Ref<MessageListHandle>;
   rows: FeedRow[];
-  hasNewer: boolean;
+  /** Whether to scroll to appended rows while the reader is at the end. */
+  isFollowing: boolean;
   /** Whether rows that do not fill the list rest at its top instead of its bottom. */
   isTopAligned: boolean;
   /** Read on mount. Null opens at the end. */
@@ -26,7 +26,8 @@ interface Props {
   header: ReactElement | null;
   footer: ReactElement | null;
   onEdgeReached: (direction: PageDirection) => void;
-  onVisibleRowsChange: (rows: FeedRow[], isEndVisible: boolean) => void;
+  /** `endKey` is the key of the list's last row if that is visible. */
+  onVisibleRowsChange: (rows: FeedRow[], endKey: string | null) => void;
 }
 
 function renderRow({ item: row }: { item: FeedRow }) {
@@ -37,7 +38,7 @@ function renderRow({ item: row }: { item: FeedRow }) {
 export function MessageList({
   ref,
   rows,
-  hasNewer,
+  isFollowing,
   isTopAligned,
   initialRowKey,
   header,
@@ -46,16 +47,15 @@ export function MessageList({
   onVisibleRowsChange,
 }: Props) {
   const listRef = useRef<LegendListRef>(null);
-  const { isFollowing, resumeFollowing } = useEndFollowing(rows, hasNewer);
+  const [initialRows] = useState(rows);
   const [initialIndex] = useState(() => rows.findIndex(({ key }) => key === initialRowKey));
   useImperativeHandle(ref, () => ({
     scrollToEnd: () => void listRef.current?.scrollToEnd({ animated: false }),
   }));
 
   function handleVisibleRows(visibleRows: FeedRow[]) {
-    const isEndVisible = visibleRows.some(({ key }) => key === rows.at(-1)?.key);
-    if (isEndVisible) resumeFollowing();
-    onVisibleRowsChange(visibleRows, isEndVisible);
+    const endRow = visibleRows.find(({ key }) => key === rows.at(-1)?.key);
+    onVisibleRowsChange(visibleRows, endRow?.key ?? null);
   }
 
   return (
@@ -67,9 +67,10 @@ export function MessageList({
       itemsAreEqual={areRowsEqual}
       renderItem={renderRow}
       recycleItems
-      estimatedItemSize={72}
+      estimatedItemSize={100}
       alignItemsAtEnd={!isTopAligned}
-      initialScrollAtEnd={initialIndex === -1}
+      // The list keeps this target through its first data change, so a pause must withdraw it.
+      initialScrollAtEnd={initialIndex === -1 && (isFollowing || rows === initialRows)}
       initialScrollIndex={
         initialIndex === -1 ? undefined : { index: initialIndex, viewOffset: INITIAL_ROW_OFFSET }
       }

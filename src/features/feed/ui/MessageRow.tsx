@@ -1,20 +1,21 @@
 import { compact } from 'es-toolkit';
-import { View } from 'react-native';
-import { createStyleHook, GUTTER, TOUCH_TARGET } from '@/shared/theme';
-import { Avatar, ThemedText, Touchable } from '@/shared/ui';
+import { Text, View } from 'react-native';
+import { createStyleHook, GUTTER, TEXT_VARIANTS, TOUCH_TARGET } from '@/shared/theme';
+import { Avatar } from '@/shared/ui';
 import { formatClockTime } from '@/shared/utils/dates';
 import type { MessageRowData } from '../model/feedRows';
 import { useRowContext } from '../model/rowContext';
 import { MessageBody } from './MessageBody';
 import { MessageLinks } from './MessageLinks';
 
-const AVATAR_SIZE = 38;
+const AVATAR_INDENT = 48;
 
 function formatStatus({ message, job }: MessageRowData): string {
   if (job?.status === 'queued') return 'Queued';
   return job?.status === 'failed' ? 'Failed' : formatClockTime(message.createdAt);
 }
 
+/** One wrapping line instead of nested views, because scrolling costs time per view. */
 export function MessageRow({ row }: { row: MessageRowData }) {
   const styles = useStyles();
   const { userId, channels, channelLabel, highlightedId, openMenu } = useRowContext();
@@ -26,6 +27,11 @@ export function MessageRow({ row }: { row: MessageRowData }) {
     channelLabel === 'header' && channelName,
   ]).join(' · ');
   const status = formatStatus(row);
+  const menuButtonProps = message.deletedAt === null && {
+    role: 'button' as const,
+    'aria-label': `${status}, from ${isOwn ? 'you' : message.authorName}. Message actions`,
+    onPress: () => openMenu(row),
+  };
   return (
     <View
       testID="message"
@@ -37,46 +43,49 @@ export function MessageRow({ row }: { row: MessageRowData }) {
       ]}
     >
       {isRunStart && !isOwn && (
-        <Avatar name={message.authorName} size={AVATAR_SIZE} style={styles.avatar} />
+        <Avatar name={message.authorName} size="chat" style={styles.avatar} />
       )}
       {isRunStart && heading !== '' && (
-        <ThemedText variant="meta" color="muted" numberOfLines={1} style={styles.heading}>
-          {heading}
-        </ThemedText>
+        <Text style={[styles.heading, isOwn && styles.ownHeading]}>{heading}</Text>
       )}
-      <View style={[styles.bodyLine, isOwn && styles.ownBodyLine]}>
-        <MessageBody row={row} isOwn={isOwn} />
-        <Touchable
-          aria-label={`${status}, from ${isOwn ? 'you' : message.authorName}. Message actions`}
-          disabled={message.deletedAt !== null}
-          onPress={() => openMenu(row)}
-          style={styles.status}
-        >
-          <ThemedText variant="meta" color={job?.status === 'failed' ? 'red' : 'muted'}>
-            {status}
-          </ThemedText>
-        </Touchable>
-      </View>
-      <MessageLinks row={row} channelName={channelName} />
+      <MessageBody row={row} isOwn={isOwn} />
+      <Text {...menuButtonProps} style={[styles.status, job?.status === 'failed' && styles.failed]}>
+        {status}
+      </Text>
+      <MessageLinks row={row} channelName={channelName} isOwn={isOwn} />
     </View>
   );
 }
 
 const useStyles = createStyleHook((palette) => ({
-  row: { paddingHorizontal: GUTTER, paddingVertical: 2 },
+  row: {
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    columnGap: 4,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 2,
+  },
   runStart: { paddingTop: 10 },
   highlighted: { paddingBottom: 8, backgroundColor: palette.accentWash },
-  ownRow: { alignItems: 'flex-end' },
-  otherRow: { alignItems: 'flex-start', paddingLeft: GUTTER + AVATAR_SIZE + 10 },
+  ownRow: { flexDirection: 'row-reverse' },
+  otherRow: { flexDirection: 'row', paddingLeft: GUTTER + AVATAR_INDENT },
   avatar: { position: 'absolute', top: 10, left: GUTTER },
-  heading: { marginBottom: 4, marginHorizontal: 4 },
-  bodyLine: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'flex-end', gap: 4 },
-  ownBodyLine: { flexDirection: 'row-reverse' },
+  heading: {
+    ...TEXT_VARIANTS.meta,
+    width: '100%',
+    marginBottom: 4,
+    paddingHorizontal: 4,
+    textAlign: 'left',
+    color: palette.muted,
+  },
+  ownHeading: { textAlign: 'right' },
   status: {
-    minHeight: TOUCH_TARGET,
+    ...TEXT_VARIANTS.meta,
     minWidth: TOUCH_TARGET,
     marginTop: -4,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
+    paddingTop: TOUCH_TARGET - TEXT_VARIANTS.meta.lineHeight,
+    textAlign: 'center',
+    color: palette.muted,
   },
+  failed: { color: palette.red },
 }));

@@ -37,7 +37,7 @@ export function GigDetails({ gig }: { gig: Gig }) {
         {gig.title}
       </ThemedText>
       <Row gap={12}>
-        <Avatar name={gig.posterName} size={40} />
+        <Avatar name={gig.posterName} size="member" />
         <Column fill>
           <ThemedText variant="strong">{gig.posterName}</ThemedText>
           <ThemedText

@@ -65,7 +65,7 @@ export function PosterView({ gig }: { gig: Gig }) {
           <ListRow
             title={userName}
             description={note}
-            leading={<Avatar name={userName} size={40} />}
+            leading={<Avatar name={userName} size="member" />}
           />
         )}
         emptyState={

@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit';
 import type { JoinedGroup } from '@/features/groups';
-import { useOutgoingMessages } from '@/features/messages';
+import { useSendJobs } from '@/features/messages';
 import { usePreview } from '@/features/moderation';
 import { useGroupUnread } from '@/features/unread';
 import { useStackNavigation } from '@/shared/navigation/routes';
@@ -22,8 +22,8 @@ export function GroupRow({ group }: { group: JoinedGroup }) {
   const styles = useStyles();
   const navigation = useStackNavigation();
   const { lastMessage, allCount, relevantCount } = useGroupUnread(group.id, (unread) => unread);
-  const hasFailedSend = useOutgoingMessages().some(
-    ({ job }) => job.status === 'failed' && job.input.groupId === group.id,
+  const hasFailedSend = useSendJobs().some(
+    ({ status, input }) => status === 'failed' && input.groupId === group.id,
   );
   const preview =
     usePreview(lastMessage) ?? (lastMessage === null ? 'No messages yet' : 'Loading…');
@@ -41,7 +41,7 @@ export function GroupRow({ group }: { group: JoinedGroup }) {
       onPress={() => navigation.navigate('GroupChat', { groupId: group.id })}
       style={styles.row}
     >
-      <Avatar isFilled name={group.name} size={48} />
+      <Avatar isFilled name={group.name} size="list" />
       <Column fill gap={4}>
         <Row>
           <Row fill gap={6}>

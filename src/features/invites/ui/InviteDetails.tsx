@@ -9,7 +9,7 @@ export function InviteDetails({
 }) {
   return (
     <>
-      <Avatar isFilled name={group.name} size={72} />
+      <Avatar isFilled name={group.name} size="hero" />
       <Row wrap>
         {isMember ? (
           <Pill hue="green" label="You're already a member" />

@@ -1,5 +1,6 @@
 import { throttle } from 'es-toolkit';
 import { getFeedKey, includesFeed, matchesFeed, type Feed } from '@domain/feed';
+import { MAX_COMMIT_LAG_MS } from '@domain/limits';
 import { comparePositions, type Message } from '@domain/message';
 import type { MessageGateway } from '@/shared/services/MessageGateway';
 import type { Unsubscribe } from '@/shared/services/observer';
@@ -44,7 +45,7 @@ export class GroupMessageCache {
     this.listeners.add(listener);
     this.unsubscribeFromChanges ??= gateway.subscribeToChanges(
       groupId,
-      this.state.lastChangeAt,
+      Math.max(0, this.state.lastChangeAt - MAX_COMMIT_LAG_MS * 1000),
       pageSize,
       {
         next: (changes) => this.handleChanges(changes),

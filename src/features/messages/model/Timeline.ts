@@ -2,18 +2,22 @@ import { createStore } from 'zustand/vanilla';
 import type { Feed } from '@domain/feed';
 import { comparePositions, getPosition, type Message, type Position } from '@domain/message';
 import type { MessageGateway, PageDirection } from '@/shared/services/MessageGateway';
-import type { Unsubscribe } from '@/shared/services/observer';
+import { subscribeThrottled, type Unsubscribe } from '@/shared/services/observer';
 import type { GroupMessageCache } from './GroupMessageCache';
 import {
   appendPage,
   createHeadRange,
   hasOlderMessages,
   joinHead,
+  keepNewest,
   prependPage,
   reachesBackTo,
   type MessageRange,
 } from './messageRange';
 import { INITIAL_TIMELINE_STATE, type Anchor, type PageStatus } from './timelineState';
+
+const MAX_PAGES_AT_HEAD = 20;
+const PAGES_AFTER_TRIM = 4;
 
 interface Options {
   feed: Feed;
@@ -83,6 +87,15 @@ export class Timeline {
     if (this.store.getState().hasNewer) void this.openAt(null);
   }
 
+  /** Call while the newest message is on screen. It bounds the range of a chat that stays open. */
+  trimOlderMessages(): void {
+    const { pageSize } = this.options;
+    const { range, hasNewer, pageStatus } = this.store.getState();
+    if (!range || hasNewer || pageStatus.older === 'loading') return;
+    if (range.messages.length > pageSize * MAX_PAGES_AT_HEAD)
+      this.store.setState({ range: keepNewest(range, pageSize * PAGES_AFTER_TRIM) });
+  }
+
   /** Repeats whichever requests failed. */
   retryRequests(): void {
     const { error, pageStatus } = this.store.getState();
@@ -101,10 +114,13 @@ export class Timeline {
     const { gateway, feed, pageSize } = this.options;
     this.unsubscribeFromHead?.();
     if (this.store.getState().error !== null) this.store.setState({ error: null });
-    this.unsubscribeFromHead = gateway.subscribeToHead(feed, pageSize, {
-      next: (messages) => this.handleHead(messages),
-      error: (error) => this.store.setState({ error }),
-    });
+    this.unsubscribeFromHead = subscribeThrottled<Message[]>(
+      (observer) => gateway.subscribeToHead(feed, pageSize, observer),
+      {
+        next: (messages) => this.handleHead(messages),
+        error: (error) => this.store.setState({ error }),
+      },
+    );
   }
 
   private handleHead(messages: Message[]): void {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import type { Feed } from '@domain/feed';
+import { matchesFeed, type Feed } from '@domain/feed';
 import { buildMessageFields, type Message } from '@domain/message';
 import { getMessageAuthor } from '@domain/profile';
 import { useProfile } from '@/features/profile';
@@ -27,23 +27,25 @@ export function useTimeline(feed: Feed, getAnchor: () => Anchor | null) {
   return { timeline, state: useStore(timeline.store) };
 }
 
+export function useSendJobs(): SendJob[] {
+  return useStore(useMessaging().queue.store).jobs;
+}
+
 export interface OutgoingMessage {
   job: SendJob;
   /** The message as it will be stored, with the local time in place of the server's. */
   message: Message;
 }
 
-export function useOutgoingMessages(): OutgoingMessage[] {
-  const { jobs } = useStore(useMessaging().queue.store);
-  const author = getMessageAuthor(useProfile());
-  return jobs.map((job) => ({
-    job,
-    message: {
-      ...buildMessageFields(job.input, author),
-      id: job.clientId,
-      createdAt: job.queuedAt,
-    },
-  }));
+export function useOutgoingMessages(feed: Feed): OutgoingMessage[] {
+  const jobs = useSendJobs();
+  const profile = useProfile();
+  return jobs
+    .map((job) => {
+      const fields = buildMessageFields(job.input, getMessageAuthor(profile));
+      return { job, message: { ...fields, id: job.clientId, createdAt: job.queuedAt } };
+    })
+    .filter(({ message }) => matchesFeed(feed, message));
 }
 
 /** The live message, the cached one until the server answers, or undefined if neither exists. */

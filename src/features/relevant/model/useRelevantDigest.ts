@@ -1,19 +1,17 @@
-import { groupBy } from 'es-toolkit';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { Feed } from '@domain/feed';
 import type { Message } from '@domain/message';
 import { isUnread } from '@domain/unread';
 import type { JoinedGroup } from '@/features/groups';
 import { useMergedTimeline } from '@/features/messages';
-import { markSeen, useUnreadByGroupId } from '@/features/unread';
-import { useIsOnline, useIsScreenVisible } from '@/shared/hooks/deviceState';
+import { getUnreadByGroupId, useSeenReporter } from '@/features/unread';
+import { useIsOnline } from '@/shared/hooks/deviceState';
 import { useUserSession } from '@/shared/session/UserSession';
 
 /** The Relevant feeds of all `groups`, merged newest first. */
 export function useRelevantDigest(groups: JoinedGroup[], tags: string[]) {
   const { userId } = useUserSession();
   const isOnline = useIsOnline();
-  const isScreenVisible = useIsScreenVisible();
   const { timeline, state } = useMergedTimeline(
     groups.map(({ id }): Feed => ({ groupId: id, kind: 'tags', tags })),
   );
@@ -22,7 +20,7 @@ export function useRelevantDigest(groups: JoinedGroup[], tags: string[]) {
   }, [timeline, isOnline]);
 
   // Cards keep their "New" label for the whole visit, although seeing them moves the cursors.
-  const [unreadAtEntry] = useState(useUnreadByGroupId());
+  const [unreadAtEntry] = useState(getUnreadByGroupId);
   function isNew(message: Message): boolean {
     return isUnread(
       message,
@@ -31,22 +29,5 @@ export function useRelevantDigest(groups: JoinedGroup[], tags: string[]) {
     );
   }
 
-  const visibleMessagesRef = useRef<Message[]>([]);
-  useEffect(() => {
-    if (isScreenVisible) markSeenAcrossGroups(visibleMessagesRef.current);
-  }, [isScreenVisible]);
-  function handleVisibleMessages(messages: Message[]) {
-    visibleMessagesRef.current = messages;
-    if (isScreenVisible) markSeenAcrossGroups(messages);
-  }
-
-  return { ...state, timeline, isNew, handleVisibleMessages };
-}
-
-function markSeenAcrossGroups(messages: Message[]): void {
-  for (const [groupId, groupMessages] of Object.entries(
-    groupBy(messages, (message) => message.groupId),
-  )) {
-    markSeen(groupId, groupMessages, null);
-  }
+  return { ...state, timeline, isNew, handleVisibleMessages: useSeenReporter(null) };
 }

@@ -18,7 +18,7 @@ export function DigestCard({ message, isNew }: { message: Message; isNew: boolea
         onPress={() => navigation.push('MessageContext', getContextParams(message))}
       >
         <Row>
-          <Avatar isFilled name={groupName} size={24} />
+          <Avatar isFilled name={groupName} size="card" />
           <Column fill>
             <ThemedText variant="title" numberOfLines={1}>
               {groupName}

@@ -15,7 +15,7 @@ export function ThreadParent({ message }: { message: Message }) {
       onPress={() => navigation.push('MessageContext', getContextParams(message))}
     >
       <Row gap={10}>
-        <Avatar name={message.authorName} size={32} />
+        <Avatar name={message.authorName} size="reply" />
         <Column fill>
           <ThemedText variant="strong" numberOfLines={1}>
             {message.authorName}

@@ -10,6 +10,7 @@ import {
   serverTimestamp,
   where,
   type Firestore,
+  type Query,
 } from 'firebase/firestore';
 import { z } from 'zod';
 import { parseDocument } from '@domain/documents';
@@ -20,6 +21,7 @@ import { joinIds, timestampSchema } from '@domain/primitives';
 import { mergeCursors, readCursorsSchema, type ReadCursors } from '@domain/unread';
 import { buildFeedQuery } from '@/shared/api/feedQuery';
 import { fetchDocuments, subscribeToQuery, toFirestoreTimestamp } from '@/shared/api/firestore';
+import { runWithDeadline } from '@/shared/api/requests';
 import type { Observer } from '@/shared/services/observer';
 
 const readStateSchema = readCursorsSchema.extend({
@@ -27,6 +29,10 @@ const readStateSchema = readCursorsSchema.extend({
   lastActiveAt: timestampSchema,
 });
 export type ReadState = z.infer<typeof readStateSchema>;
+
+function fetchMessages(messagesQuery: Query) {
+  return runWithDeadline(() => fetchDocuments(messagesQuery, messageSchema));
+}
 
 export type UnreadGateway = ReturnType<typeof createUnreadGateway>;
 
@@ -49,18 +55,19 @@ export function createUnreadGateway(firestore: Firestore, userId: string) {
 
   return {
     async countUnread(feed: Feed, readAt: number): Promise<number> {
-      const snapshot = await getCountFromServer(buildUnreadQuery(feed, readAt, UNREAD_COUNT_CAP));
+      const snapshot = await runWithDeadline(() =>
+        getCountFromServer(buildUnreadQuery(feed, readAt, UNREAD_COUNT_CAP)),
+      );
       return snapshot.data().count;
     },
 
     fetchUnread: (feed: Feed, readAt: number, count: number) =>
-      fetchDocuments(buildUnreadQuery(feed, readAt, count), messageSchema),
+      fetchMessages(buildUnreadQuery(feed, readAt, count)),
 
     fetchRetagged(feed: Feed, after: number, count: number) {
       const isLater = where('retaggedAt', '>', toFirestoreTimestamp(after));
-      return fetchDocuments(
+      return fetchMessages(
         buildFeedQuery(firestore, feed, isLater, orderBy('retaggedAt'), limit(count)),
-        messageSchema,
       );
     },
 
@@ -70,16 +77,18 @@ export function createUnreadGateway(firestore: Firestore, userId: string) {
     /** Merges in a transaction, because another device may be ahead on some cursors. */
     saveCursors(groupId: string, cursors: ReadCursors): Promise<void> {
       const readStateRef = doc(readStates, joinIds(groupId, userId));
-      return runTransaction(firestore, async (transaction) => {
-        const snapshot = await transaction.get(readStateRef);
-        const storedCursors = snapshot.exists() ? parseDocument(readCursorsSchema, snapshot) : {};
-        transaction.set(readStateRef, {
-          ...mapValues(mergeCursors(cursors, storedCursors), toFirestoreTimestamp),
-          groupId,
-          userId,
-          lastActiveAt: serverTimestamp(),
-        });
-      });
+      return runWithDeadline(() =>
+        runTransaction(firestore, async (transaction) => {
+          const snapshot = await transaction.get(readStateRef);
+          const storedCursors = snapshot.exists() ? parseDocument(readCursorsSchema, snapshot) : {};
+          transaction.set(readStateRef, {
+            ...mapValues(mergeCursors(cursors, storedCursors), toFirestoreTimestamp),
+            groupId,
+            userId,
+            lastActiveAt: serverTimestamp(),
+          });
+        }),
+      );
     },
   };
 }

@@ -1,10 +1,9 @@
-import { withTimeout } from 'es-toolkit';
 import { isPermissionDenied } from '@/shared/api/errors';
-import { REQUEST_TIMEOUT_MS } from '@/shared/api/requests';
 
 const MAX_BACKOFF_MS = 60_000;
 
 interface Options {
+  /** Must settle: no other run starts until it has. */
   runTask: () => Promise<void>;
   delayMs: number;
   onError: (error: unknown) => void;
@@ -41,7 +40,7 @@ export class CoalescedTask {
     this.isRequested = false;
     this.isRunning = true;
     try {
-      await withTimeout(runTask, REQUEST_TIMEOUT_MS);
+      await runTask();
       this.failureCount = 0;
     } catch (error) {
       this.failureCount = isPermissionDenied(error) ? 0 : this.failureCount + 1;

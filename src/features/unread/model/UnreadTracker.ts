@@ -14,6 +14,7 @@ import type { MessageGateway } from '@/shared/services/MessageGateway';
 import type { Unsubscribe } from '@/shared/services/observer';
 import type { UnreadGateway } from '../api/unreadGateway';
 import { CoalescedTask } from './CoalescedTask';
+import { subscribeToGroupActivity } from './groupActivity';
 import type { GroupUnread } from './groupUnread';
 
 const RECOUNT_DELAY_MS = 300;
@@ -32,7 +33,7 @@ interface Options {
 export class UnreadTracker {
   readonly store: StoreApi<GroupUnread>;
   private interests: string[] = [];
-  private lastChangeAt = 0;
+  private activity = { lastChangeAt: 0, revision: 0 };
   /** The messages that were on screen while a cursor had not passed them. */
   private readonly seenById = new Map<string, Message>();
   /** The inputs of each query's last run, so that an unchanged query is not billed again. */
@@ -59,23 +60,16 @@ export class UnreadTracker {
 
   startListening(): Unsubscribe {
     const { messageGateway, groupId, onError } = this.options;
-    const unsubscribeFromHead = messageGateway.subscribeToHead({ groupId, kind: 'all' }, 1, {
-      next: ([lastMessage = null]) => {
-        this.updateState({ lastMessage });
-        this.recountTask.requestRun();
-      },
-      error: onError,
-    });
-    const unsubscribeFromChanges = messageGateway.subscribeToChanges(groupId, 0, 1, {
-      next: ([lastChange]) => {
-        this.lastChangeAt = lastChange?.changedAt ?? 0;
+    const unsubscribe = subscribeToGroupActivity(messageGateway, groupId, {
+      next: ({ lastMessage, ...activity }) => {
+        if (lastMessage !== undefined) this.updateState({ lastMessage });
+        this.activity = { ...this.activity, ...activity };
         this.recountTask.requestRun();
       },
       error: onError,
     });
     return () => {
-      unsubscribeFromHead();
-      unsubscribeFromChanges();
+      unsubscribe();
       this.recountTask.cancelRuns();
     };
   }
@@ -115,7 +109,7 @@ export class UnreadTracker {
     this.advanceCursors({
       allReadAt: readAt,
       relevantReadAt: readAt,
-      retagReadAt: this.lastChangeAt,
+      retagReadAt: this.activity.lastChangeAt,
     });
     this.updateState({ allCount: 0, relevantCount: 0 });
   }
@@ -169,7 +163,7 @@ export class UnreadTracker {
     const { cursors, unseenRetags } = this.store.getState();
     const { retagReadAt } = cursors;
     if (!feed) return this.updateState({ unseenRetags: [] });
-    if (this.lastChangeAt <= retagReadAt) return;
+    if (this.activity.lastChangeAt <= retagReadAt) return;
     await this.runIfChanged('retags', [feed, retagReadAt, unseenRetags.length], async () => {
       const retagged = await this.options.unreadGateway.fetchRetagged(
         feed,
@@ -183,7 +177,7 @@ export class UnreadTracker {
   }
 
   private async runIfChanged(name: string, parameters: unknown[], runQuery: () => Promise<void>) {
-    const inputs = JSON.stringify([...parameters, this.lastChangeAt]);
+    const inputs = JSON.stringify([...parameters, this.activity]);
     if (this.lastQueryInputs.get(name) === inputs) return;
     await runQuery();
     this.lastQueryInputs.set(name, inputs);

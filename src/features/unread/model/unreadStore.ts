@@ -1,7 +1,9 @@
-import { sumBy } from 'es-toolkit';
+import { orderBy, sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import type { UnreadScope } from '@domain/unread';
+import type { JoinedGroup } from '@/features/groups';
 import { createGroupUnread, groupUnreadSchema, type GroupUnread } from './groupUnread';
 
 export const unreadStateSchema = z.object({ byGroupId: z.record(z.string(), groupUnreadSchema) });
@@ -17,8 +19,19 @@ export function useGroupUnread<Value>(
   return useUnreadStore(({ byGroupId }) => selector(byGroupId[groupId] ?? UNTRACKED_GROUP));
 }
 
-export function useUnreadByGroupId(): Record<string, GroupUnread> {
-  return useUnreadStore(({ byGroupId }) => byGroupId);
+export function getUnreadByGroupId(): Record<string, GroupUnread> {
+  return useUnreadStore.getState().byGroupId;
+}
+
+/** Most recently active first. The result keeps its identity until the order changes. */
+export function useGroupsByActivity(groups: JoinedGroup[]): JoinedGroup[] {
+  return useUnreadStore(
+    useShallow(({ byGroupId }) => {
+      const getLastActivity = ({ id, membership }: JoinedGroup) =>
+        Math.max(byGroupId[id]?.lastMessage?.createdAt ?? 0, membership.joinedAt);
+      return orderBy(groups, [getLastActivity], ['desc']);
+    }),
+  );
 }
 
 export function useTotalUnread(scope: UnreadScope): number {
