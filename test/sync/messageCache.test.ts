@@ -23,6 +23,12 @@ function addMessages(texts, getGroupId = () => 'group') {
   );
 }
 
+function createMerge(groupIds) {
+  return new MergedTimeline(
+    groupIds.map((groupId) => phone.client.createTimeline({ groupId, kind: 'all' }, () => null)),
+  );
+}
+
 async function visitFeed(feed) {
   await phone.openFeed(feed);
   await jest.runAllTimersAsync();
@@ -89,11 +95,7 @@ test('stored pages stay within the byte budget by evicting the least recent grou
 test('a merge of unevenly busy groups is always a gapless prefix of their messages', async () => {
   const texts = range(60).map(String);
   addMessages(texts, (index) => (index % 7 === 0 ? 'quiet' : 'busy'));
-  const merge = new MergedTimeline(
-    ['quiet', 'busy'].map((groupId) =>
-      phone.client.createTimeline({ groupId, kind: 'all' }, () => null),
-    ),
-  );
+  const merge = createMerge(['quiet', 'busy']);
   const newestFirst = [...texts].reverse();
   merge.startListening();
   do {
@@ -103,6 +105,17 @@ test('a merge of unevenly busy groups is always a gapless prefix of their messag
     expect(shownTexts).toEqual(newestFirst.slice(0, shownTexts.length));
   } while (merge.store.getState().hasOlder);
   expect(merge.store.getState().messages).toHaveLength(60);
+});
+
+test('groups that answer together update the merge once', async () => {
+  const groupIds = range(10).map(String);
+  addMessages(groupIds, String);
+  const merge = createMerge(groupIds);
+  const shownCounts = [];
+  merge.store.subscribe(({ messages }) => shownCounts.push(messages.length));
+  merge.startListening();
+  await jest.runAllTimersAsync();
+  expect(shownCounts).toEqual([10]);
 });
 
 test('after missing changes, a row that has just left the head is not kept stale', async () => {

@@ -1,8 +1,11 @@
+import { throttle } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { comparePositions, type Message, type Position } from '@domain/message';
 import type { Unsubscribe } from '@/shared/services/observer';
 import { hasOlderMessages } from './messageRange';
 import type { Timeline } from './Timeline';
+
+const MERGE_DELAY_MS = 20;
 
 interface MergedState {
   /** Newest first, without gaps: it stops where any source has unloaded older messages. */
@@ -48,14 +51,16 @@ export class MergedTimeline {
   }
 
   startListening(): Unsubscribe {
-    const cleanups = this.sources.flatMap((source) => [
+    // The sources answer one after another, and each answer would otherwise reorder the screen.
+const publishMerge = throttle(() => this.store.setState(mergeSources(this.sources)), MERGE_DELAY_MS, { edges: ['trailing'] });
+const cleanups = this.sources.flatMap((source) => [
       source.store.subscribe(() => {
         source.jumpToLatest();
-        this.store.setState(mergeSources(this.sources));
+        publishMerge();
       }),
       source.startListening(),
     ]);
-    return () => cleanups.forEach((cleanup) => cleanup());
+    return () => [...cleanups, publishMerge.cancel].forEach((cleanup) => cleanup());
   }
 
   /** Pages whichever source limits the merge until `count` more messages can be shown. */
