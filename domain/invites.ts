@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { timestampSchema } from './primitives';
+import { stripInvisibleCharacters } from './text';
 
 export const APP_SCHEME = 'tagora';
 export const INVITE_CODE_LENGTH = 10;
@@ -41,7 +42,7 @@ export function isDistinctiveCode(token: string): boolean {
 
 /** Finds the code in a link, on its own, or anywhere in a pasted message. */
 export function extractInviteCode(text: string): string | null {
-  const visibleText = text.normalize('NFKC').replace(/\p{Default_Ignorable_Code_Point}/gu, '');
+  const visibleText = stripInvisibleCharacters(text.normalize('NFKC'));
   const tokens = visibleText.match(/[A-Za-z0-9]+/g) ?? [];
   const standaloneCode = tokens.find(
     (token) =>

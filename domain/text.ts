@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
-const INVISIBLE_CHARACTERS = /\p{Default_Ignorable_Code_Point}/gu;
+export function stripInvisibleCharacters(text: string): string {
+  return text.replace(/\p{Default_Ignorable_Code_Point}/gu, '');
+}
 
 /** Removes differences of case, width, composition and invisible characters. Accents remain. */
 export function foldText(text: string): string {
   return (
-    text
-      .replace(INVISIBLE_CHARACTERS, '')
+    stripInvisibleCharacters(text)
       .normalize('NFKC')
       // The round trip applies one-to-many case mappings, such as ẞ to ß to ss.
       .toLowerCase()
@@ -50,7 +51,7 @@ function addLengthChecks(schema: z.ZodString, { min, max }: LengthRange) {
   const message =
     min === 0 ? `Use at most ${formatNumber(max)} characters` : `Use ${min} to ${max} characters`;
   return schema.refine((text) => {
-    const visibleText = text.replace(INVISIBLE_CHARACTERS, '').trim();
+    const visibleText = stripInvisibleCharacters(text).trim();
     return visibleText.length >= min && text.length <= max;
   }, message);
 }

@@ -1,9 +1,9 @@
 import { emailSchema } from './primitives';
+import { stripInvisibleCharacters } from './text';
 
 const LINE_BREAKS = /[\r\n\u2028\u2029]+/;
 const CELL_SEPARATORS = /[,;\t|、،؛]/;
 const TOKEN_SEPARATORS = /[\s,;|/:<>()[\]"“”«»、。،؛•]+/;
-const INVISIBLE_CHARACTERS = /\p{Default_Ignorable_Code_Point}/gu;
 const OUTER_PUNCTUATION = /^['‘`*.=-]+|['`*.!?]+$/g;
 const LETTER_OR_DIGIT = /[\p{L}\p{Nd}]/u;
 // Matches a cell such as "asha.example.com", which is probably an address with a missing "@".
@@ -53,9 +53,7 @@ function hasEntries({ emails, rejected }: EmailList): boolean {
 
 /** Reads addresses from pasted lines, spreadsheet rows or a mail program's recipient list. */
 export function parseEmailList(text: string): EmailList {
-  const rows = text
-    .normalize('NFKC')
-    .replace(INVISIBLE_CHARACTERS, '')
+  const rows = stripInvisibleCharacters(text.normalize('NFKC'))
     .replaceAll('’', "'")
     .split(LINE_BREAKS)
     .filter((line) => LETTER_OR_DIGIT.test(line))
