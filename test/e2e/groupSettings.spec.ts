@@ -62,3 +62,27 @@ test('the creator leaves after transferring the group', async ({ openApp }) => {
   await app.tapAndClose('Leave');
   await expect(app.getByText("You're in no groups yet")).toBeVisible();
 });
+
+test.describe('a sheet with typed text', () => {
+  let app;
+  test.beforeEach(async ({ openApp }) => {
+    const { creator, group } = await seedChat();
+    app = await openApp(creator, group);
+    await app.openGroupSetting('Channels');
+    await app.tapButton('New channel');
+    await app.fillField('Channel name', 'events');
+    await app.waitUntilSettled();
+  });
+
+  test('asks after a tap outside it, and keeps the text on Cancel', async () => {
+    await app.page.mouse.click(195, 200);
+    await app.tapAndClose('Cancel');
+    await expect(app.getByRole('textbox', 'Channel name')).toHaveValue('events');
+  });
+
+  test('closes once the text is discarded', async () => {
+    await app.tapButton('Close');
+    await app.tapAndClose('Discard');
+    await expect(app.getByRole('textbox', 'Channel name')).toBeHidden();
+  });
+});

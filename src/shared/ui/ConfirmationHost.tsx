@@ -20,6 +20,16 @@ export function requestConfirmation(confirmation: Confirmation): void {
   useConfirmationStore.setState({ confirmation });
 }
 
+export function confirmDiscard(onConfirm: () => void): void {
+  requestConfirmation({
+    title: 'Discard your changes?',
+    text: "What you typed here hasn't been saved.",
+    confirmLabel: 'Discard',
+    isDestructive: true,
+    onConfirm,
+  });
+}
+
 function closeConfirmation(): void {
   useConfirmationStore.setState({ confirmation: null });
 }

@@ -1,14 +1,16 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type PropsWithChildren } from 'react';
+import { useEffect, useEffectEvent, useRef, type PropsWithChildren } from 'react';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook } from '../theme';
+import { confirmDiscard } from './ConfirmationHost';
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './sheetParts';
 import { ThemedText } from './ThemedText';
 
 const MIN_TOP_GAP = 48;
+const OPEN_INDEX = 0;
 
 export interface SheetProps {
   title: string;
@@ -16,8 +18,13 @@ export interface SheetProps {
   onClose: () => void;
 }
 
+interface Props extends PropsWithChildren<SheetProps> {
+  /** Closing then asks first, and a swipe does not close the sheet. */
+  hasEdits?: boolean;
+}
+
 /** Opens when mounted. The parent unmounts it in `onClose`. */
-export function Sheet({ title, subtitle, onClose, children }: PropsWithChildren<SheetProps>) {
+export function Sheet({ title, subtitle, hasEdits, onClose, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -32,14 +39,20 @@ export function Sheet({ title, subtitle, onClose, children }: PropsWithChildren<
     if (modalRef.current) onClose();
   }
 
+  function requestClose() {
+    if (hasEdits) confirmDiscard(onClose);
+    else onClose();
+  }
+
+  const handleBackPress = useEffectEvent(requestClose);
   useEffect(() => {
     if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      handleBackPress();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, []);
 
   return (
     <BottomSheetModal
@@ -51,7 +64,14 @@ export function Sheet({ title, subtitle, onClose, children }: PropsWithChildren<
       stackBehavior="push"
       topInset={insets.top + MIN_TOP_GAP}
       keyboardBlurBehavior="restore"
-      backdropComponent={SheetBackdrop}
+      enablePanDownToClose={!hasEdits}
+      backdropComponent={
+        hasEdits
+          ? (props) => (
+              <SheetBackdrop {...props} pressBehavior={OPEN_INDEX} onPress={requestClose} />
+            )
+          : SheetBackdrop
+      }
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       onDismiss={handleDismiss}
@@ -74,7 +94,7 @@ export function Sheet({ title, subtitle, onClose, children }: PropsWithChildren<
                 </ThemedText>
               )}
             </Column>
-            <IconButton icon="close" size={20} label="Close" onPress={onClose} />
+            <IconButton icon="close" size={20} label="Close" onPress={requestClose} />
           </Row>
           {children}
         </View>

@@ -1,12 +1,9 @@
-import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetBackdrop, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 import { createStyleHook, RADII } from '../theme';
 
-export function SheetBackdrop({ style, ...props }: BottomSheetBackdropProps) {
+export function SheetBackdrop({ style, ...props }: ComponentProps<typeof BottomSheetBackdrop>) {
   return (
     <BottomSheetBackdrop
       {...props}

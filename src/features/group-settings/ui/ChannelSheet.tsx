@@ -15,7 +15,7 @@ interface Props {
   onClose: () => void;
 }
 
-function ChannelForm({ groupId, channel, onClose }: Props) {
+export function ChannelSheet({ groupId, channel, onClose }: Props) {
   const form = useSchemaForm({
     schema: formSchema,
     defaultValues: { name: channel?.name ?? '' },
@@ -30,7 +30,11 @@ function ChannelForm({ groupId, channel, onClose }: Props) {
     onClose();
   });
   return (
-    <>
+    <Sheet
+      title={channel ? 'Edit channel' : 'New channel'}
+      hasEdits={form.isDirty}
+      onClose={onClose}
+    >
       <FormField
         control={form.control}
         name="name"
@@ -54,14 +58,6 @@ function ChannelForm({ groupId, channel, onClose }: Props) {
           onPress={() => toggleArchived.runAction(channel)}
         />
       )}
-    </>
-  );
-}
-
-export function ChannelSheet(props: Props) {
-  return (
-    <Sheet title={props.channel ? 'Edit channel' : 'New channel'} onClose={props.onClose}>
-      <ChannelForm {...props} />
     </Sheet>
   );
 }

@@ -28,7 +28,7 @@ interface Props {
   onClose: () => void;
 }
 
-function NewInviteForm({ groupId, onClose }: Props) {
+export function NewInviteSheet({ groupId, onClose }: Props) {
   const form = useSchemaForm({
     schema: formSchema,
     defaultValues: { expiresInDays: null, maxUses: '' },
@@ -40,7 +40,7 @@ function NewInviteForm({ groupId, onClose }: Props) {
   });
   const { field: expiry } = useController({ control: form.control, name: 'expiresInDays' });
   return (
-    <>
+    <Sheet title="New invite link" hasEdits={form.isDirty} onClose={onClose}>
       <ChoiceGroup
         label="Expires"
         options={EXPIRY_OPTIONS}
@@ -56,14 +56,6 @@ function NewInviteForm({ groupId, onClose }: Props) {
         InputComponent={SheetInput}
       />
       <SubmitButton form={form} label="Create link" />
-    </>
-  );
-}
-
-export function NewInviteSheet(props: Props) {
-  return (
-    <Sheet title="New invite link" onClose={props.onClose}>
-      <NewInviteForm {...props} />
     </Sheet>
   );
 }

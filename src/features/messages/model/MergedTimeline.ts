@@ -52,8 +52,12 @@ export class MergedTimeline {
 
   startListening(): Unsubscribe {
     // The sources answer one after another, and each answer would otherwise reorder the screen.
-const publishMerge = throttle(() => this.store.setState(mergeSources(this.sources)), MERGE_DELAY_MS, { edges: ['trailing'] });
-const cleanups = this.sources.flatMap((source) => [
+    const publishMerge = throttle(
+      () => this.store.setState(mergeSources(this.sources)),
+      MERGE_DELAY_MS,
+      { edges: ['trailing'] },
+    );
+    const cleanups = this.sources.flatMap((source) => [
       source.store.subscribe(() => {
         source.jumpToLatest();
         publishMerge();
