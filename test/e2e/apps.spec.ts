@@ -1,5 +1,6 @@
 import { seedAccount } from '../../dev/fixtures/accounts';
 import { seedInviteLink, seedMembers } from '../../dev/fixtures/groups';
+import { seedGigs } from '../../dev/sample/apps';
 import { collections, countDocuments, database } from '../../functions/src/shared/database';
 import { expect, seedChat, test } from './support/fixtures';
 
@@ -138,4 +139,14 @@ test('a paid group cannot be joined unpaid, and offers payment only with the fla
   await app.tapButton('Pay ₹499.00 a month');
   await expect(app.getByText('No completed payment was found')).toBeVisible();
   await expect(app.getByRole('button', 'Join')).toBeDisabled();
+});
+
+test('the gigs page to the oldest one', async ({ openApp }) => {
+  const { creator, member, group } = await seedChat();
+  for (let round = 0; round < 10; round++) await seedGigs(group, [creator]);
+  const { docs } = await collections.gigs.where('groupId', '==', group.id).limit(1).get();
+  await docs[0].ref.update({ title: 'The oldest gig', createdAt: new Date(0) });
+  const app = await openApp(member);
+  await openMicroApp(app, 'Gigs');
+  await app.scrollUntilVisible(app.getByText('The oldest gig'), 700);
 });

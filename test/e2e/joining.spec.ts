@@ -120,3 +120,12 @@ test('an import of more than 10,000 addresses is refused with the limit', async 
   await importAddresses(app, buildTexts(10_001, (number) => `u${number}@example.com`).join(' '));
   await expect(app.getByText("That's 10,001 addresses. Add up to 10,000 at a time.")).toBeVisible();
 });
+
+test('the invite links page to the oldest one', async ({ openApp }) => {
+  const { creator, group } = await seedChat();
+  const oldestCode = await seedInviteLink(group);
+  for (let count = 0; count < 55; count++) await seedInviteLink(group);
+  const app = await openApp(creator, group);
+  await app.openGroupSetting('Invite links');
+  await app.scrollUntilVisible(app.getByText(oldestCode), 700);
+});

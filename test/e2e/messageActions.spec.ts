@@ -71,3 +71,12 @@ test('a reply to a reply joins the same thread', async ({ openApp }) => {
   await app.tapButton('Back');
   await expect(app.getMessage('Question')).toContainText('2 replies');
 });
+
+test('a link in a message opens without its trailing full stop', async ({ openApp, baseURL }) => {
+  const url = `${baseURL}/elsewhere`;
+  const { member, group } = await seedChat({ read: [`See ${url}.`] });
+  const app = await openApp(member, group);
+  const request = app.page.waitForRequest(url);
+  await app.getByRole('link', url).click();
+  expect((await request).isNavigationRequest()).toBe(true);
+});

@@ -62,6 +62,16 @@ test.describe('tapping a tag', () => {
       .poll(() => readDocument(`memberships/${chat.group.id}_${chat.member.id}`))
       .toMatchObject({ silencedTags: ['sales'] });
   });
+
+  test('unsilences it again', async () => {
+    await app.tapAndClose('Silence in this group');
+    await app.getByRole('link', '#sales').click();
+    await app.tapAndClose('Unsilence');
+    await expect(app.getByText('#sales is no longer silenced')).toBeVisible();
+    expect(await readDocument(`memberships/${chat.group.id}_${chat.member.id}`)).toMatchObject({
+      silencedTags: [],
+    });
+  });
 });
 
 test('near misses and unused interests are pointed out until dismissed', async ({ openApp }) => {
@@ -146,6 +156,8 @@ test('a retag behind the cursor shows a strip that leads to the message, once', 
   await app.tapTab('Relevant');
   await app.tapButton('Newly tagged: Asha Rao: Buried');
   await expect(app.getMessage('Buried')).toBeInViewport();
+  // A message counts as seen only after it has stayed on screen for a moment.
+  await app.waitUntilSettled();
   await app.tapButton('Back');
   await expect(app.getByText('Newly tagged')).toBeHidden();
 });

@@ -3,20 +3,31 @@ import { SITE_URL } from '../support/projects';
 import { readDocument } from '../support/server';
 import { expect, seedChat, test } from './support/fixtures';
 
-test('a reported message reaches the admins, who delete it', async ({ openApp }) => {
-  const { creator, member, group } = await seedChat({ read: ['Buy now'] });
-  const app = await openApp(member, group);
-  await app.longPressMessage('Buy now');
-  await app.tapAndClose('Report');
-  await app.tapAndClose('Spam or a scam');
-  await expect(app.getByText("Reported to the group's admins")).toBeVisible();
+test.describe('a reported message reaches the admins', () => {
+  let app, adminApp;
+  test.beforeEach(async ({ openApp }) => {
+    const { creator, member, group } = await seedChat({ read: ['Buy now'] });
+    app = await openApp(member, group);
+    await app.longPressMessage('Buy now');
+    await app.tapAndClose('Report');
+    await app.tapAndClose('Spam or a scam');
+    await expect(app.getByText("Reported to the group's admins")).toBeVisible();
+    adminApp = await openApp(creator, group);
+    await adminApp.openGroupSetting('Reports');
+  });
 
-  const adminApp = await openApp(creator, group);
-  await adminApp.openGroupSetting('Reports');
-  await adminApp.tapButton('Delete');
-  await adminApp.tapAndClose('Delete message');
-  await expect(adminApp.getByText('Nothing to review')).toBeVisible();
-  await expect(app.getMessage('Message deleted')).toBeVisible();
+  test('who delete it', async () => {
+    await adminApp.tapButton('Delete');
+    await adminApp.tapAndClose('Delete message');
+    await expect(adminApp.getByText('Nothing to review')).toBeVisible();
+    await expect(app.getMessage('Message deleted')).toBeVisible();
+  });
+
+  test('who dismiss the report and keep the message', async () => {
+    await adminApp.tapButton('Dismiss');
+    await expect(adminApp.getByText('Nothing to review')).toBeVisible();
+    await expect(app.getMessage('Buy now')).toBeVisible();
+  });
 });
 
 test("a blocked member's messages are collapsed until they are unblocked", async ({ openApp }) => {
