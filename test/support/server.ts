@@ -13,6 +13,7 @@ export function getProvenClaims(user) {
 export function callAs(user, name, data) {
   return functions[name].run({
     data,
+    rawRequest: { headers: {}, ip: '127.0.0.1' },
     auth: user && { uid: user.id, token: user.claims ?? getProvenClaims(user) },
   });
 }
