@@ -1,3 +1,4 @@
+import { DAY_MS } from '@domain/days';
 import { buildUser, seedAccount } from '../../dev/fixtures/accounts';
 import { seedMembers } from '../../dev/fixtures/groups';
 import { SAMPLE_INVITE_CODE } from '../../dev/sample/loadSampleData';
@@ -83,6 +84,35 @@ test('near misses and unused interests are pointed out until dismissed', async (
   await expect(hints).toContainText('Nobody has used #design in this group.');
   await app.tapButton('Dismiss suggestions');
   await expect(hints).toBeHidden();
+});
+
+test.describe('after a restart, the near misses', () => {
+  let app, chat;
+  async function openHints() {
+    await app.openGroup(chat.group);
+    await app.tapTab('Relevant');
+    await expect(app.getByText('You might be missing messages')).toBeVisible();
+    await app.waitUntilSettled();
+    return app.getByTestId('interest-hints').getByRole('checkbox');
+  }
+
+  test.beforeEach(async ({ openApp }) => {
+    chat = await seedChat({ read: ['#design', '#designs'] });
+    app = await openApp(chat.member);
+    await openHints();
+    await chat.postMessages(['#ux_design']);
+  });
+
+  test('come from the stored directory', async () => {
+    await app.restartApp();
+    await expect(await openHints()).toHaveText([/#designs/]);
+  });
+
+  test('are refreshed once the directory is a day old', async () => {
+    await app.page.clock.setSystemTime(Date.now() + DAY_MS);
+    await app.restartApp();
+    await expect(await openHints()).toHaveText([/#designs/, /#ux_design/]);
+  });
 });
 
 test('autocomplete replaces the tag at the cursor, also offline', async ({ openApp }) => {

@@ -21,8 +21,8 @@ const MODE_OPTIONS = [
 export function NotificationSettingsScreen({ group }: GroupScreenProps<'NotificationSettings'>) {
   const { membership } = group;
   const { notifyMode, notifyRelevant, silencedTags } = membership;
-  const getSuggestions = useTagCompletion(group.id);
   const [isEditingTags, setIsEditingTags] = useState(false);
+  const getSuggestions = useTagCompletion(group.id, isEditingTags);
   const update = useAction((change: Partial<NotificationPreferences>) =>
     updatePreferences(membership, change),
   );

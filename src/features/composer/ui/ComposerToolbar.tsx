@@ -31,7 +31,7 @@ export function ComposerToolbar({ groupId, draftKey, isWriting, channelPicker, o
   const mentionSearch = useDraft(draftKey, ({ text, cursorIndex, mentions }) =>
     findMentionAtCursor(text, cursorIndex, mentions),
   );
-  const { tags: directory } = useTagDirectory(groupId, isWriting);
+  const { tags: directory } = useTagDirectory(groupId, isWriting ? 'live' : 'off');
   const mentionCompletions = useMentionCompletions(groupId, mentionSearch);
   const stemIndex = useMemo(() => buildStemIndex(directory), [directory]);
   const completions = [...findTagCompletions(hashWord, directory), ...mentionCompletions];

@@ -22,7 +22,7 @@ function FailedSendLinks({ job }: { job: SendJob }) {
       .catch(() => showToast('Free some storage, then retry.'));
   }
   return (
-    <>
+    <Row wrap gap={16} style={styles.links}>
       <ThemedText role="alert" variant="caption" color="red">
         {describeFailure(job, isChannelArchived)}
       </ThemedText>
@@ -33,26 +33,24 @@ function FailedSendLinks({ job }: { job: SendJob }) {
         color="muted"
         onPress={() => queue.removeJobs(({ clientId }) => clientId === job.clientId)}
       />
-    </>
+    </Row>
   );
 }
 
-interface Props {
+/** The links beneath a message: to its context and its replies, or the choices after a failure. */
+export function MessageLinks({
+  row: { message, job },
+  channelName,
+}: {
   row: MessageRowData;
   channelName: string;
-  isOwn: boolean;
-}
-
-/** The links beneath a message: to its context and its replies, or the choices after a failure. */
-export function MessageLinks({ row: { message, job }, channelName, isOwn }: Props) {
+}) {
   const { channelLabel, openContext, openThread } = useRowContext();
-  const hasFailed = job?.status === 'failed';
-  const hasContextLink = !job && channelLabel === 'contextLink';
-  if (!hasFailed && !hasContextLink && message.replyCount === 0) return null;
+  if (job) return job.status === 'failed' ? <FailedSendLinks job={job} /> : null;
+  if (channelLabel !== 'contextLink' && message.replyCount === 0) return null;
   return (
-    <Row wrap gap={16} style={[styles.links, isOwn && styles.ownLinks]}>
-      {hasFailed && <FailedSendLinks job={job} />}
-      {hasContextLink && (
+    <Row wrap gap={16} style={styles.links}>
+      {channelLabel === 'contextLink' && (
         <RowLink
           icon="chatbubbles-outline"
           label={`${channelName} · Show in context`}
@@ -72,7 +70,4 @@ export function MessageLinks({ row: { message, job }, channelName, isOwn }: Prop
   );
 }
 
-const styles = StyleSheet.create({
-  links: { width: '100%', paddingHorizontal: 4 },
-  ownLinks: { justifyContent: 'flex-end' },
-});
+const styles = StyleSheet.create({ links: { maxWidth: '100%', paddingHorizontal: 4 } });

@@ -47,8 +47,8 @@ function InterestPrompt({ group, title, onEdit }: PromptProps) {
 
 export function GroupRelevantTab({ group }: { group: JoinedGroup }) {
   const filter = useInterestFilter();
-  const getSuggestions = useTagCompletion(group.id);
   const [isEditing, setIsEditing] = useState(false);
+  const getSuggestions = useTagCompletion(group.id, isEditing);
   const openEditor = () => setIsEditing(true);
   const feed = getRelevantFeed(group.id, filter.activeTags);
   const { selectedTag } = filter;

@@ -11,6 +11,8 @@ const MAX_STORED_DIRECTORIES = 10;
 const directorySchema = z.object({
   groupId: z.string(),
   popular: z.array(groupTagSchema).optional(),
+  /** When `popular` was fetched, in milliseconds. */
+  fetchedAtMs: z.number().optional(),
   recent: z.array(groupTagSchema).optional(),
 });
 

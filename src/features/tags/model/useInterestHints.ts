@@ -10,7 +10,7 @@ const MAX_NEAR_MISSES = 4;
 
 export function useInterestHints(groupId: string) {
   const { interests } = useProfile();
-  const { tags, isLoaded } = useTagDirectory(groupId);
+  const { tags, isLoaded } = useTagDirectory(groupId, 'daily');
   const dismissedTags = useTagStore((state) => state.dismissedHintsByGroupId[groupId]) ?? [];
 
   // The local copy holds only the most used tags, so absence from it is confirmed on the server.

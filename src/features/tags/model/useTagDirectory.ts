@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { uniqBy } from 'es-toolkit';
 import { useEffect } from 'react';
+import { DAY_MS } from '@domain/days';
 import { PAGE_SIZES } from '@domain/limits';
 import { filterTagsByPrefix, type GroupTag } from '@domain/tagDirectory';
 import { useDebouncedValue } from '@/shared/hooks/useDebouncedValue';
@@ -8,7 +9,10 @@ import { reportError } from '@/shared/utils/reportError';
 import { fetchPopularTags, fetchTagsByPrefix, subscribeToRecentTags } from '../api/groupTags';
 import { updateDirectory, useTagStore } from './tagStore';
 
-const POPULAR_TAGS_TTL_MS = 30 * 60_000;
+/** Only `live` listens to the recent tags, which costs a read for every use of a tag. */
+type SyncMode = 'live' | 'daily' | 'off';
+
+const LIVE_TTL_MS = 30 * 60_000;
 
 /** Most used first. For a tag in both lists, the entry of `preferred` is kept. */
 function mergeTags(preferred: GroupTag[] = [], others: GroupTag[] = []): GroupTag[] {
@@ -17,28 +21,31 @@ function mergeTags(preferred: GroupTag[] = [], others: GroupTag[] = []): GroupTa
   );
 }
 
-/** The local copy of a group's most used and recent tags, kept current while `shouldSync` holds. */
-export function useTagDirectory(groupId: string, shouldSync = true) {
+/** The local copy of a group's most used and recent tags. */
+export function useTagDirectory(groupId: string, syncMode: SyncMode = 'live') {
   const directory = useTagStore(({ directories }) =>
     directories.find((entry) => entry.groupId === groupId),
   );
+  const popularTtlMs = syncMode === 'live' ? LIVE_TTL_MS : DAY_MS;
   const query = useQuery({
     queryKey: ['popularTags', groupId],
     async queryFn() {
       const popular = await fetchPopularTags(groupId);
-      updateDirectory({ groupId, popular });
+      updateDirectory({ groupId, popular, fetchedAtMs: Date.now() });
       return popular.length;
     },
-    enabled: shouldSync,
-    staleTime: directory?.popular ? POPULAR_TAGS_TTL_MS : 0,
+    enabled: syncMode !== 'off',
+    initialData: directory?.popular?.length,
+    initialDataUpdatedAt: directory?.fetchedAtMs ?? 0,
+    staleTime: directory?.popular ? popularTtlMs : 0,
   });
   useEffect(() => {
-    if (!shouldSync) return;
+    if (syncMode !== 'live') return;
     return subscribeToRecentTags(groupId, {
       next: (recent) => updateDirectory({ groupId, recent }),
       error: reportError,
     });
-  }, [groupId, shouldSync]);
+  }, [groupId, syncMode]);
   return {
     query,
     tags: mergeTags(directory?.recent, directory?.popular),
@@ -63,7 +70,7 @@ export function useTagSearch(groupId: string, localTags: GroupTag[], prefix: str
 }
 
 /** Returns a function for TagListField's `getSuggestions`. */
-export function useTagCompletion(groupId: string) {
-  const { tags } = useTagDirectory(groupId);
+export function useTagCompletion(groupId: string, isEditing = true) {
+  const { tags } = useTagDirectory(groupId, isEditing ? 'live' : 'off');
   return (prefix: string) => filterTagsByPrefix(tags, prefix).map(({ tag }) => tag);
 }
