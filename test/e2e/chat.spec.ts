@@ -153,6 +153,16 @@ test('a burst that is too large to follow offers the jump button', async ({ open
   await expect(app.getMessage('Burst 30')).toBeInViewport();
 });
 
+test('a channel opens at its end although its cached page is far behind', async ({ openApp }) => {
+  const { member, group, postMessages } = await seedChat({ read: buildNotes(20) });
+  const app = await openApp(member, group);
+  await expect(app.getMessage('Note 20')).toBeInViewport();
+  await app.tapTab('jobs');
+  await postMessages(buildNotes(25, 'Later'));
+  await app.tapTab('general');
+  await expect(app.getMessage('Later 25')).toBeInViewport();
+});
+
 test('Mark all read clears the counts on another device too', async ({ openApp }) => {
   const { member } = await seedChat({ unread: ['One', 'Two #design'] });
   const [phone, tablet] = [await openApp(member), await openApp(member)];

@@ -8,27 +8,35 @@ const MAX_FOLLOWED_ROWS = 5;
  * Whether the list may scroll to rows that are appended. Following pauses for a large batch and
  * on a hidden screen, where it would scroll messages past unseen and mark them read.
  */
-export function useEndFollowing(rows: FeedRow[], hasNewer: boolean) {
+export function useEndFollowing(
+  rows: FeedRow[],
+  { hasNewer, isSynced }: { hasNewer: boolean; isSynced: boolean },
+) {
   const isScreenVisible = useIsScreenVisible();
   const lastKey = rows.at(-1)?.key;
-  const [previousLastKey, setPreviousLastKey] = useState(lastKey);
+  // What the server adds to a cached page is part of opening the feed, not a batch.
+  const syncedLastKey = isSynced ? lastKey : undefined;
+  const [previousLastKey, setPreviousLastKey] = useState(syncedLastKey);
   const [isPaused, setIsPaused] = useState(false);
   // A key, not a flag: the list's last report can predate the rows that were appended since.
-  const [visibleEndKey, setVisibleEndKey] = useState<string | null>();
-  const isAtEnd = !hasNewer && visibleEndKey === lastKey;
+  const [lastVisibleKey, setLastVisibleKey] = useState<string | null>();
+  const isAtEnd = !hasNewer && lastVisibleKey === lastKey;
 
-  if (lastKey !== previousLastKey) {
+  if (syncedLastKey !== previousLastKey) {
     const previousEndIndex = rows.findLastIndex(({ key }) => key === previousLastKey);
     const appendedCount = previousEndIndex === -1 ? 0 : rows.length - 1 - previousEndIndex;
-    setPreviousLastKey(lastKey);
+    setPreviousLastKey(syncedLastKey);
     if (appendedCount > (isScreenVisible ? MAX_FOLLOWED_ROWS : 0)) setIsPaused(true);
   }
   if (isPaused && isAtEnd) setIsPaused(false);
 
   return {
+    isAtEnd,
+    /** Unlike `!isAtEnd`, this is false until the list has reported its visible rows. */
+    isAwayFromEnd: lastVisibleKey !== undefined && !isAtEnd,
     isFollowing: !isPaused && !hasNewer,
-    isAwayFromEnd: visibleEndKey !== undefined && !isAtEnd,
-    /** Takes the key of the list's last row if that is visible, and otherwise null. */
-    setVisibleEndKey,
+    resumeFollowing: () => setIsPaused(false),
+    trackVisibleRows: (visibleRows: FeedRow[]) =>
+      setLastVisibleKey(visibleRows.at(-1)?.key ?? null),
   };
 }

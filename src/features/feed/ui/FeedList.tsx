@@ -26,10 +26,16 @@ export function FeedList({
     useFeed(options);
   const { range, rangeVersion, hasNewer, isSynced, pageStatus, error } = state;
   const listRef = useRef<MessageListHandle>(null);
-  const { isFollowing, isAwayFromEnd, setVisibleEndKey } = useEndFollowing(rows, hasNewer);
+  const { isAtEnd, isAwayFromEnd, isFollowing, resumeFollowing, trackVisibleRows } =
+    useEndFollowing(rows, state);
   const hasOlder = range === null || hasOlderMessages(range);
 
+  useEffect(() => {
+    if (isAtEnd) timeline.trimOlderMessages();
+  }, [timeline, isAtEnd]);
+
   function jumpToLatest() {
+    resumeFollowing();
     timeline.jumpToLatest();
     listRef.current?.scrollToEnd();
   }
@@ -86,10 +92,9 @@ export function FeedList({
         header={renderHeader()}
         footer={renderFooter()}
         onEdgeReached={loadPage}
-        onVisibleRowsChange={(visibleRows, endKey) => {
+        onVisibleRowsChange={(visibleRows) => {
           handleVisibleRows(visibleRows);
-          setVisibleEndKey(endKey);
-          if (endKey !== null) timeline.trimOlderMessages();
+          trackVisibleRows(visibleRows);
         }}
       />
       <JumpToLatestButton

@@ -26,8 +26,7 @@ interface Props {
   header: ReactElement | null;
   footer: ReactElement | null;
   onEdgeReached: (direction: PageDirection) => void;
-  /** `endKey` is the key of the list's last row if that is visible. */
-  onVisibleRowsChange: (rows: FeedRow[], endKey: string | null) => void;
+  onVisibleRowsChange: (rows: FeedRow[]) => void;
 }
 
 function renderRow({ item: row }: { item: FeedRow }) {
@@ -52,11 +51,6 @@ export function MessageList({
   useImperativeHandle(ref, () => ({
     scrollToEnd: () => void listRef.current?.scrollToEnd({ animated: false }),
   }));
-
-  function handleVisibleRows(visibleRows: FeedRow[]) {
-    const endRow = visibleRows.find(({ key }) => key === rows.at(-1)?.key);
-    onVisibleRowsChange(visibleRows, endRow?.key ?? null);
-  }
 
   return (
     <LegendList
@@ -85,7 +79,7 @@ export function MessageList({
       onEndReached={() => onEdgeReached('newer')}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={({ viewableItems }) =>
-        handleVisibleRows(viewableItems.map(({ item }) => item))
+        onVisibleRowsChange(viewableItems.map(({ item }) => item))
       }
       style={styles.list}
       contentContainerStyle={styles.content}

@@ -15,7 +15,7 @@ function formatStatus({ message, job }: MessageRowData): string {
   return job?.status === 'failed' ? 'Failed' : formatClockTime(message.createdAt);
 }
 
-/** One wrapping line instead of nested views, because scrolling costs time per view. */
+/** Uses plain Text elements, because every component in a row adds to the cost of scrolling. */
 export function MessageRow({ row }: { row: MessageRowData }) {
   const styles = useStyles();
   const { userId, channels, channelLabel, highlightedId, openMenu } = useRowContext();
@@ -46,41 +46,37 @@ export function MessageRow({ row }: { row: MessageRowData }) {
         <Avatar name={message.authorName} size="chat" style={styles.avatar} />
       )}
       {isRunStart && heading !== '' && (
-        <Text style={[styles.heading, isOwn && styles.ownHeading]}>{heading}</Text>
+        <Text numberOfLines={1} style={styles.heading}>
+          {heading}
+        </Text>
       )}
-      <MessageBody row={row} isOwn={isOwn} />
-      <Text {...menuButtonProps} style={[styles.status, job?.status === 'failed' && styles.failed]}>
-        {status}
-      </Text>
-      <MessageLinks row={row} channelName={channelName} isOwn={isOwn} />
+      <View style={[styles.bodyLine, isOwn && styles.ownBodyLine]}>
+        <MessageBody row={row} isOwn={isOwn} />
+        <Text
+          {...menuButtonProps}
+          style={[styles.status, job?.status === 'failed' && styles.failed]}
+        >
+          {status}
+        </Text>
+      </View>
+      <MessageLinks row={row} channelName={channelName} />
     </View>
   );
 }
 
 const useStyles = createStyleHook((palette) => ({
-  row: {
-    flexWrap: 'wrap',
-    alignItems: 'flex-end',
-    columnGap: 4,
-    paddingHorizontal: GUTTER,
-    paddingVertical: 2,
-  },
+  row: { paddingHorizontal: GUTTER, paddingVertical: 2 },
   runStart: { paddingTop: 10 },
   highlighted: { paddingBottom: 8, backgroundColor: palette.accentWash },
-  ownRow: { flexDirection: 'row-reverse' },
-  otherRow: { flexDirection: 'row', paddingLeft: GUTTER + AVATAR_INDENT },
+  ownRow: { alignItems: 'flex-end' },
+  otherRow: { alignItems: 'flex-start', paddingLeft: GUTTER + AVATAR_INDENT },
   avatar: { position: 'absolute', top: 10, left: GUTTER },
-  heading: {
-    ...TEXT_VARIANTS.meta,
-    width: '100%',
-    marginBottom: 4,
-    paddingHorizontal: 4,
-    textAlign: 'left',
-    color: palette.muted,
-  },
-  ownHeading: { textAlign: 'right' },
+  heading: { ...TEXT_VARIANTS.meta, marginBottom: 4, marginHorizontal: 4, color: palette.muted },
+  bodyLine: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'flex-end', gap: 4 },
+  ownBodyLine: { flexDirection: 'row-reverse' },
   status: {
     ...TEXT_VARIANTS.meta,
+    flexShrink: 0,
     minWidth: TOUCH_TARGET,
     marginTop: -4,
     paddingTop: TOUCH_TARGET - TEXT_VARIANTS.meta.lineHeight,
