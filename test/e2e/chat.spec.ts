@@ -163,6 +163,22 @@ test('a channel opens at its end although its cached page is far behind', async 
   await expect(app.getMessage('Later 25')).toBeInViewport();
 });
 
+test('a message in context stays in view although its cached page is far behind', async ({
+  openApp,
+}) => {
+  const { member, group, postMessages } = await seedChat({
+    read: [...buildNotes(20), 'Idea #design'],
+  });
+  const app = await openApp(member, group);
+  await expect(app.getMessage('Idea #design')).toBeInViewport();
+  await app.tapTab('Relevant');
+  await postMessages(buildNotes(25, 'Later'));
+  await app.tapButton('general · Show in context');
+  await expect(app.getMessage('Later 1')).toBeVisible();
+  await app.waitUntilSettled();
+  await expect(app.getMessage('Idea #design')).toBeInViewport();
+});
+
 test('Mark all read clears the counts on another device too', async ({ openApp }) => {
   const { member } = await seedChat({ unread: ['One', 'Two #design'] });
   const [phone, tablet] = [await openApp(member), await openApp(member)];

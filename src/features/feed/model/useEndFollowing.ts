@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import type { Position } from '@domain/message';
 import { useIsScreenVisible } from '@/shared/hooks/deviceState';
 import type { FeedRow } from './feedRows';
 
@@ -10,22 +11,22 @@ const MAX_FOLLOWED_ROWS = 5;
  */
 export function useEndFollowing(
   rows: FeedRow[],
-  { hasNewer, isSynced }: { hasNewer: boolean; isSynced: boolean },
+  { hasNewer, isSynced, target }: { hasNewer: boolean; isSynced: boolean; target: Position | null },
 ) {
   const isScreenVisible = useIsScreenVisible();
   const lastKey = rows.at(-1)?.key;
-  // What the server adds to a cached page is part of opening the feed, not a batch.
-  const syncedLastKey = isSynced ? lastKey : undefined;
-  const [previousLastKey, setPreviousLastKey] = useState(syncedLastKey);
+  // A feed that opens at its end follows whatever the server adds to the cached page.
+  const settledLastKey = isSynced || target !== null ? lastKey : undefined;
+  const [previousLastKey, setPreviousLastKey] = useState(settledLastKey);
   const [isPaused, setIsPaused] = useState(false);
   // A key, not a flag: the list's last report can predate the rows that were appended since.
   const [lastVisibleKey, setLastVisibleKey] = useState<string | null>();
   const isAtEnd = !hasNewer && lastVisibleKey === lastKey;
 
-  if (syncedLastKey !== previousLastKey) {
+  if (settledLastKey !== previousLastKey) {
     const previousEndIndex = rows.findLastIndex(({ key }) => key === previousLastKey);
     const appendedCount = previousEndIndex === -1 ? 0 : rows.length - 1 - previousEndIndex;
-    setPreviousLastKey(syncedLastKey);
+    setPreviousLastKey(settledLastKey);
     if (appendedCount > (isScreenVisible ? MAX_FOLLOWED_ROWS : 0)) setIsPaused(true);
   }
   if (isPaused && isAtEnd) setIsPaused(false);
